@@ -1,0 +1,42 @@
+import { createRecordId, saveRecords } from './localEdits';
+import { selectRecords } from './recordTables';
+import { getSetting, setSetting } from './settings';
+import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
+
+export function listProfiles(connection) {
+  return selectRecords(connection, 'profile', 'WHERE deleted = 0 ORDER BY createdAt, id');
+}
+
+/** `activeProfile` is the stored choice, the oldest profile if that is gone, or `null`. */
+export async function getProfileSelection(connection) {
+  const profiles = await listProfiles(connection);
+  const activeProfileId = await getSetting(connection, 'activeProfileId');
+  const activeProfile = profiles.find(({ id }) => id === activeProfileId) ?? profiles[0] ?? null;
+  return { profiles, activeProfile };
+}
+
+export function setActiveProfile(connection, profileId) {
+  return setSetting(connection, 'activeProfileId', profileId);
+}
+
+/** Creates a profile, makes it the active one and resolves to its id. */
+export async function createProfile(connection, fields, now) {
+  const id = await createRecordId(connection);
+  const profile = {
+    reminderTime: DEFAULT_REMINDER_TIME,
+    ...fields,
+    id,
+    createdAt: now.toISOString(),
+  };
+  await saveRecords(connection, 'profile', [profile], now);
+  await setActiveProfile(connection, id);
+  return id;
+}
+
+export async function updateProfile(connection, { id, ...changedFields }, now) {
+  const [profile] = await selectRecords(connection, 'profile', 'WHERE id = ? AND deleted = 0', [
+    id,
+  ]);
+  if (!profile) throw new Error(`No profile has id ${id}`);
+  await saveRecords(connection, 'profile', [{ ...profile, ...changedFields }], now);
+}
