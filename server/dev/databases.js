@@ -46,6 +46,12 @@ export async function createDatabaseIfMissing(databaseUrl) {
 }
 
 export async function dropDatabase(databaseUrl) {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runMaintenanceQuery(databaseUrl, `DROP DATABASE ${identifier} WITH (FORCE)`);
+  const databaseName = getDatabaseName(databaseUrl);
+  // DROP DATABASE WITH (FORCE) fails for a non-superuser while autovacuum is connected.
+  await runMaintenanceQuery(
+    databaseUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [databaseName],
+  );
+  await runMaintenanceQuery(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(databaseName)}`);
 }

@@ -1,5 +1,8 @@
 import envSchema from 'env-schema';
 
+// A named range, or an IPv4 or IPv6 address with an optional prefix length.
+const PROXY_PATTERN = '(loopback|linklocal|uniquelocal|[0-9a-fA-F]*[.:][0-9a-fA-F.:/]+)';
+
 const DATABASE_SETTINGS = {
   DATABASE_URL: { type: 'string', pattern: '^postgres(ql)?://' },
 };
@@ -14,7 +17,7 @@ const REQUIRED_SETTINGS = {
 
 const OPTIONAL_SETTINGS = {
   HOST: { type: 'string', minLength: 1, default: '127.0.0.1' },
-  TRUST_PROXY: { type: 'string' },
+  TRUST_PROXY: { type: 'string', pattern: `^(${PROXY_PATTERN}(, *|$))*$` },
   CORS_ORIGIN: { type: 'string' },
   LOG_LEVEL: {
     type: 'string',
