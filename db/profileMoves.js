@@ -1,0 +1,58 @@
+import { setActiveProfile, updateProfile } from './profiles';
+import { mergeUnsyncedRecords } from './recordMerges';
+import { getRecordsById, RECORD_TABLES, selectRecords } from './recordTables';
+import { getSetting } from './settings';
+import { reassignRecords } from '@/lib/reassignRecords';
+
+/** Selects each type's rows of one profile. Doses come first: they are found through their nights. */
+const DIARY_CONDITIONS = {
+  medicationDose: 'nightRecordId IN (SELECT id FROM nightRecords WHERE profileId = ?)',
+  nightRecord: 'profileId = ?',
+  medication: 'profileId = ?',
+  achievement: 'profileId = ?',
+};
+
+/** Removes every row of a diary, leaving no tombstone, and resolves to its undeleted records. */
+async function extractDiary(connection, profileId) {
+  const records = {};
+  for (const [recordType, condition] of Object.entries(DIARY_CONDITIONS)) {
+    const clause = `WHERE ${condition} AND deleted = 0`;
+    records[recordType] = await selectRecords(connection, recordType, clause, [profileId]);
+    const tableName = RECORD_TABLES[recordType].name;
+    await connection.runAsync(`DELETE FROM ${tableName} WHERE ${condition}`, [profileId]);
+  }
+  await connection.runAsync('DELETE FROM profiles WHERE id = ?', [profileId]);
+  return records;
+}
+
+/** Where both profiles have a draft of one night, the target's is kept. */
+async function moveNightDrafts(connection, sourceProfileId, targetProfileId) {
+  await connection.runAsync('UPDATE OR IGNORE nightDrafts SET profileId = ? WHERE profileId = ?', [
+    targetProfileId,
+    sourceProfileId,
+  ]);
+  await connection.runAsync('DELETE FROM nightDrafts WHERE profileId = ?', [sourceProfileId]);
+}
+
+/**
+ * Joins two stored profiles of one person: the source's records and drafts move to the target,
+ * which takes the earlier `treatmentStart`. The source leaves no tombstone, so it must be a
+ * profile that the account does not hold.
+ */
+export async function moveProfile(connection, { sourceProfileId, targetProfileId }, now) {
+  const profiles = await getRecordsById(connection, 'profile', [sourceProfileId, targetProfileId]);
+  const { treatmentStart } = profiles.get(sourceProfileId);
+
+  const records = reassignRecords(await extractDiary(connection, sourceProfileId), targetProfileId);
+  for (const [recordType, typeRecords] of Object.entries(records)) {
+    await mergeUnsyncedRecords(connection, recordType, typeRecords);
+  }
+  await moveNightDrafts(connection, sourceProfileId, targetProfileId);
+
+  if (treatmentStart < profiles.get(targetProfileId).treatmentStart) {
+    await updateProfile(connection, { id: targetProfileId, treatmentStart }, now);
+  }
+  if ((await getSetting(connection, 'activeProfileId')) === sourceProfileId) {
+    await setActiveProfile(connection, targetProfileId);
+  }
+}
