@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export const sqlite = {
+  openDatabase: () => openDatabaseAsync('morrow.db'),
+};
