@@ -1,0 +1,34 @@
+import { listAdherence } from './adherence';
+import { getTrailingRange, intersectRanges } from './nightRanges';
+import { compareProgress, summarizePeriod } from './progress';
+import { countOutcomes } from './stats';
+import { listWeeklyBars } from './weeklyBars';
+
+export const MIN_STATS_RECORD_COUNT = 3;
+
+/** @param {number | null} nightCount `null` for all time. */
+export function getStatsRange(nightCount, { treatmentStart, endDate }) {
+  return nightCount === null
+    ? { from: treatmentStart, to: endDate }
+    : getTrailingRange(endDate, nightCount);
+}
+
+/**
+ * What Stats shows of a range. Nights before the treatment start stay in `unrecordedCount`, but
+ * `preTreatmentCount` says how many they are and `weeklyBars` leaves them out.
+ *
+ * @param {object[]} options.nightRecords The range's records, each with its `doses`.
+ */
+export function summarizeStats({ nightRecords, medications, range, treatmentStart, firstWeekday }) {
+  const period = summarizePeriod(nightRecords, range);
+  const treatmentRange = intersectRanges(range, { from: treatmentStart, to: range.to });
+  return {
+    ...period,
+    treatmentRange,
+    preTreatmentCount:
+      period.unrecordedCount - countOutcomes(nightRecords, treatmentRange).unrecordedCount,
+    weeklyBars: listWeeklyBars(nightRecords, treatmentRange, firstWeekday),
+    progress: compareProgress(nightRecords, range),
+    adherence: listAdherence(nightRecords, medications, range),
+  };
+}
