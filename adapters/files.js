@@ -31,6 +31,8 @@ async function sharePdf({ fileName, html, pageSize, margin }) {
     width: pageSize.width,
     height: pageSize.height,
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would otherwise scale the report by the system font size.
+    textZoom: 100,
   });
   const file = prepareSharedFile(fileName);
   await new File(uri).move(file, { overwrite: true });

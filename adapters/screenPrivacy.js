@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
 
+/** The blur covers the root view only, not a sheet that is presented above it. */
 function setBlurEnabled(isEnabled) {
   return isEnabled
     ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
