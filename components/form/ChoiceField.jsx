@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+import { Field } from './Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+
+export function ChoiceField({ control, name, label, hint, options, isOptional }) {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <SegmentedControl
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        isOptional={isOptional}
+      />
+    </Field>
+  );
+}

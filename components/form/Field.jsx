@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { FieldError } from './FieldError';
+import { Text } from '@/components/ui/Text';
+
+/** A label and hint above a control, and its error below. */
+export function Field({ label, hint, errorMessage, children }) {
+  return (
+    <View className="gap-2">
+      <View>
+        <Text variant="subheading">{label}</Text>
+        {Boolean(hint) && <Text variant="caption">{hint}</Text>}
+      </View>
+      {children}
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}

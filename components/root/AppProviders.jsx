@@ -1,0 +1,28 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AppTheme } from './AppTheme';
+import { DiaryProvider } from './DiaryProvider';
+import { ClockProvider } from '@/context/ClockContext';
+import { LocaleProvider } from '@/context/LocaleContext';
+
+export function AppProviders({ children }) {
+  const [queryClient] = useState(() => new QueryClient());
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppTheme>
+            <LocaleProvider>
+              <ClockProvider>
+                <DiaryProvider>{children}</DiaryProvider>
+              </ClockProvider>
+            </LocaleProvider>
+          </AppTheme>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

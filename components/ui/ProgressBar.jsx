@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+/**
+ * Decorative: the figure that it shows must also be on screen as text.
+ *
+ * @param {{ fraction: number, color: string }} props `fraction` is 0 to 1; `color` is a token name.
+ */
+export function ProgressBar({ fraction, color }) {
+  const colors = useThemeColors();
+  const shownFraction = useSharedValue(0);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${shownFraction.get() * 100}%` }));
+
+  useEffect(() => {
+    shownFraction.set(withTiming(fraction));
+  }, [fraction, shownFraction]);
+
+  return (
+    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-muted">
+      <Animated.View
+        style={[{ height: '100%', borderRadius: 4, backgroundColor: colors[color] }, widthStyle]}
+      />
+    </View>
+  );
+}
