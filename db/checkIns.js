@@ -14,6 +14,7 @@ import { getDoseId, getNightRecordId } from '@/lib/recordIds';
  */
 export async function getCheckInSource(connection, profileId, nightDate) {
   return {
+    profileId,
     nightDate,
     nightRecord: await getNightRecord(connection, profileId, nightDate),
     draft: await getNightDraft(connection, profileId, nightDate),

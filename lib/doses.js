@@ -18,11 +18,10 @@ export function isMedicationActive({ startDate, endDate }, nightDate) {
  */
 export function buildDoseChecklist({ nightDate, medications, savedDoses, takenMedicationIds }) {
   const savedEntries = savedDoses.map(
-    ({ medicationId, medicationNameSnapshot, doseTextSnapshot, taken }) => ({
+    ({ medicationId, medicationNameSnapshot, doseTextSnapshot }) => ({
       medicationId,
       medicationNameSnapshot,
       doseTextSnapshot,
-      taken,
     }),
   );
   const newEntries = medications
@@ -32,7 +31,9 @@ export function buildDoseChecklist({ nightDate, medications, savedDoses, takenMe
       medicationId: id,
       medicationNameSnapshot: name,
       doseTextSnapshot: doseText,
-      taken: takenMedicationIds.includes(id),
     }));
-  return [...savedEntries, ...newEntries];
+  return [...savedEntries, ...newEntries].map((entry) => ({
+    ...entry,
+    taken: takenMedicationIds.includes(entry.medicationId),
+  }));
 }

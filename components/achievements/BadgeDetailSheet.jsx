@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { BadgeArt } from './BadgeArt';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useDateFormats } from '@/context/LocaleContext';
+import { countNightsToGo } from '@/lib/achievements';
+import { formatPlainDate } from '@/lib/plainDates';
+import { formatCount } from '@/lib/text';
+
+const DESCRIPTIONS = {
+  checkins: (count) => `Record ${formatCount(count, 'night')}. Dry or wet, every night counts.`,
+  streakCheckins: (count) =>
+    `Record ${count} nights in a row, dry or wet. Nights filled in later count too.`,
+  dryStreak: (count) =>
+    `For ${count} dry nights in a row. These come in their own time, so there is no hurry.`,
+};
+
+/** @param {{ badge: import('@/lib/achievements').Badge }} props */
+export function BadgeDetailSheet({ badge, onClose }) {
+  const { formatDate } = useDateFormats();
+  const { code, title, rule, threshold, progressCount, unlockedAt } = badge;
+
+  return (
+    <Dialog
+      title={title}
+      message={DESCRIPTIONS[rule](threshold)}
+      placement="bottom"
+      onClose={onClose}
+    >
+      <View className="items-center py-2">
+        <BadgeArt code={code} size={132} isLocked={!unlockedAt} />
+      </View>
+      {!unlockedAt && <ProgressBar fraction={progressCount / threshold} color="accent" />}
+      <Text variant="label" className="pb-3 text-center">
+        {unlockedAt
+          ? `Earned on ${formatDate(formatPlainDate(new Date(unlockedAt)), 'dateLong')}`
+          : `${progressCount} of ${threshold} · ${formatCount(countNightsToGo(badge), 'night')} to go`}
+      </Text>
+      <Button label="Close" variant="soft" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/context/ClockContext';
+import { useDateFormats } from '@/context/LocaleContext';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { formatPlainDate } from '@/lib/plainDates';
+
+function getGreeting(now) {
+  const hour = now.getHours();
+  if (hour < 4) return 'Hello';
+  if (hour < 12) return 'Good morning';
+  return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function TodayHeader() {
+  const now = useNow();
+  const { formatDate } = useDateFormats();
+  const { nickname, completedBy } = useActiveProfile();
+
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <Text variant="label" className="text-[15px]">
+          {formatDate(formatPlainDate(now), 'weekdayDayMonth')}
+        </Text>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          {completedBy === 'self' ? `${getGreeting(now)}, ${nickname}` : getGreeting(now)}
+        </Text>
+      </View>
+      <IconButton
+        icon={Settings}
+        label="Settings"
+        className="-mr-1 bg-overlay-button"
+        onPress={() => router.navigate('/more/settings', { withAnchor: true })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+export const OUTCOME_LABELS = { dry: 'Dry', wet: 'Wet' };
+
+export const PATCH_SIZE_LABELS = { small: 'Small', medium: 'Medium', large: 'Large' };
+
+/** Indexed by `mood - 1`. */
+export const MOOD_LABELS = ['Very low', 'Low', 'Okay', 'Good', 'Great'];
+
+export const TIME_OF_DAY_LABELS = { morning: 'Morning', evening: 'Evening', bedtime: 'Bedtime' };
