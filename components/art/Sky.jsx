@@ -30,7 +30,7 @@ function MoonAndStars({ colors }) {
       {STARS.map(([cx, cy, r]) => (
         <Circle key={cx} cx={cx} cy={cy} r={r} fill={colors.foreground} opacity={0.6} />
       ))}
-      <Path d="M300 186a22 22 0 1 0 20 32a18 18 0 0 1 -20 -32z" fill={colors.accent} />
+      <Path d="M306 192a20 20 0 1 0 19 29a16.5 16.5 0 0 1 -19 -29z" fill={colors.accent} />
     </G>
   );
 }

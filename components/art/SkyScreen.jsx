@@ -12,7 +12,7 @@ export function SkyScreen({ header, children }) {
       {/* Keeps scrolled content from passing under the status bar. */}
       <View className="bg-sky-top" style={{ height: insets.top }} />
       <ScrollContent>
-        <View className="-mx-4 -mb-[58px] px-5 pb-[116px] pt-5">
+        <View className="-mx-4 -mb-[58px] px-5 pb-[124px] pt-6">
           <Sky />
           {header}
         </View>

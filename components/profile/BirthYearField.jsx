@@ -27,8 +27,7 @@ export function BirthYearField({ control }) {
             value={value}
             onChangeText={onChange}
             isInvalid={Boolean(error)}
-            textAlign="center"
-            className="min-h-11 w-24 px-2 py-1"
+            className="min-h-11 w-24 px-3 py-1"
           />
         }
       />

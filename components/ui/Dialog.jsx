@@ -1,6 +1,6 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { Fragment, useEffect } from 'react';
-import { Keyboard, Platform, ScrollView } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { twMerge } from 'tailwind-merge';
@@ -39,6 +39,14 @@ export function Dialog({ title, message, placement = 'center', onClose, children
               className={twMerge('absolute inset-0 items-center bg-scrim', overlay)}
               style={{ paddingTop: insets.top, paddingBottom: isAtBottom ? 0 : insets.bottom }}
             >
+              {isAtBottom && (
+                <Pressable
+                  aria-hidden
+                  tabIndex={-1}
+                  onPress={onClose}
+                  className="absolute inset-0"
+                />
+              )}
               <AlertDialog.Content className={twMerge('max-h-full w-full bg-card', content)}>
                 <ScrollView
                   bounces={false}

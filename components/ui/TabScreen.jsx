@@ -11,7 +11,7 @@ export function TabScreen({ title, action, children }) {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <ScrollContent>
-        <View className="min-h-16 flex-row flex-wrap items-end justify-between gap-x-3 px-1 pt-4">
+        <View className="flex-row flex-wrap items-end justify-between gap-x-3 px-1 pt-7">
           <View className="shrink">
             <DiaryOwnerLabel />
             <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
