@@ -1,0 +1,44 @@
+import { useProfileForm } from '@/components/profile/useProfileForm';
+import { ProfileSheet } from '@/components/settings/ProfileSheet';
+import { QueryState } from '@/components/ui/QueryState';
+import { Sheet } from '@/components/ui/Sheet';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { useNightOutcomes } from '@/hooks/useNightOutcomes';
+import { useUpdateProfile } from '@/hooks/useProfileMutations';
+
+const TITLE = 'Edit profile';
+
+function EditProfileForm({ profile, firstNightDate }) {
+  const form = useProfileForm({ profile, firstNightDate });
+  const update = useUpdateProfile();
+
+  return (
+    <ProfileSheet
+      title={TITLE}
+      form={form}
+      mutation={update}
+      submitLabel="Save"
+      onSubmit={(fields) => update.submit({ ...fields, id: profile.id })}
+    />
+  );
+}
+
+export default function EditProfileScreen() {
+  const profile = useActiveProfile();
+  const outcomesQuery = useNightOutcomes();
+
+  if (!outcomesQuery.data) {
+    return (
+      <Sheet title={TITLE}>
+        <QueryState queries={[outcomesQuery]} />
+      </Sheet>
+    );
+  }
+  return (
+    <EditProfileForm
+      key={profile.id}
+      profile={profile}
+      firstNightDate={outcomesQuery.data[0]?.nightDate}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { BaselineField } from './BaselineField';
+import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+
+/**
+ * The profile form in a sheet. Takes the props of Sheet.
+ *
+ * @param {object} props
+ * @param {import('react-hook-form').UseFormReturn} props.form From `useProfileForm`.
+ * @param {import('@tanstack/react-query').UseMutationResult} props.mutation What `onSubmit` starts.
+ */
+export function ProfileSheet({ form, mutation, submitLabel, onSubmit, ...sheetProps }) {
+  const { control, formState, handleSubmit } = form;
+
+  return (
+    <Sheet
+      hasUnsavedChanges={formState.isDirty}
+      isComplete={mutation.isSuccess}
+      footer={
+        <>
+          {mutation.isError && <SaveErrorNotice />}
+          <Button
+            label={submitLabel}
+            isBusy={mutation.isPending || mutation.isSuccess}
+            onPress={handleSubmit(onSubmit)}
+          />
+        </>
+      }
+      {...sheetProps}
+    >
+      <ProfileFields control={control} />
+      <BaselineField control={control} />
+    </Sheet>
+  );
+}
