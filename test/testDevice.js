@@ -1,4 +1,5 @@
 import { buildNightRecord, buildProfileFields } from './builders';
+import { createFakeSecureStore } from './fakes/secureStore';
 import { createTestDatabase } from './testDatabase';
 import { createApi } from '@/api/client';
 import { getBackupStatus } from '@/db/account';
@@ -10,21 +11,12 @@ import { createSyncRunner } from '@/sync/syncLoop';
 
 export const EMAIL = 'sam@example.com';
 
-function createMemorySecureStore() {
-  let storedToken = null;
-  return {
-    getToken: async () => storedToken,
-    setToken: async (token) => void (storedToken = token),
-    deleteToken: async () => void (storedToken = null),
-  };
-}
-
 /** A phone without screens: the app's own database and sync code, with a settable clock. */
 export async function createTestDevice(server, overrides) {
   const services = {
     database: await createTestDatabase(),
     api: createApi(server.baseUrl),
-    secureStore: createMemorySecureStore(),
+    secureStore: createFakeSecureStore(),
     ...overrides,
   };
   const { database, api } = services;

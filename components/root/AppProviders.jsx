@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppTheme } from './AppTheme';
 import { DiaryProvider } from './DiaryProvider';
+import { SyncProvider } from '@/components/account/SyncProvider';
 import { ClockProvider } from '@/context/ClockContext';
 import { LocaleProvider } from '@/context/LocaleContext';
 
@@ -17,7 +18,9 @@ export function AppProviders({ children }) {
           <AppTheme>
             <LocaleProvider>
               <ClockProvider>
-                <DiaryProvider>{children}</DiaryProvider>
+                <DiaryProvider>
+                  <SyncProvider>{children}</SyncProvider>
+                </DiaryProvider>
               </ClockProvider>
             </LocaleProvider>
           </AppTheme>

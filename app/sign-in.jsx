@@ -1,0 +1,38 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+import { AccountSheet } from '@/components/account/AccountSheet';
+import { FirstSyncStep } from '@/components/account/FirstSyncStep';
+import { SignInFlow } from '@/components/account/SignInFlow';
+import { QueryState } from '@/components/ui/QueryState';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { useBackupStatus, useServerUrl } from '@/hooks/useBackupStatus';
+
+export default function SignInScreen() {
+  const hasServer = useServerUrl() !== null;
+  const statusQuery = useBackupStatus();
+  const [isRestore] = useState(useActiveProfile() === null);
+  const status = statusQuery.data;
+
+  if (!hasServer) {
+    return (
+      <AccountSheet>
+        <StateMessage
+          icon={CloudOff}
+          tone="muted"
+          title="Sign-in is not available"
+          message="This build of Morrow has no backup server. You can still save and restore a backup file."
+        />
+      </AccountSheet>
+    );
+  }
+  if (!status) {
+    return (
+      <AccountSheet>
+        <QueryState queries={[statusQuery]}>{() => null}</QueryState>
+      </AccountSheet>
+    );
+  }
+  if (status.isSignedIn) return <FirstSyncStep status={status} isRestore={isRestore} />;
+  return <SignInFlow lastEmail={status.account?.email ?? ''} />;
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+
+export function BackupNotDeletedDialog({
+  email,
+  needsSignIn,
+  onRetry,
+  onDeletePhoneOnly,
+  onClose,
+}) {
+  const cause = needsSignIn
+    ? `Sign in as ${email} to delete it.`
+    : 'Morrow could not reach the backup server. Check your internet connection.';
+
+  function openSignIn() {
+    onClose();
+    router.navigate('/sign-in');
+  }
+
+  return (
+    <Dialog
+      title="The backup is not deleted yet"
+      message={`${cause} If you delete from this phone only, the backup stays in your account.`}
+      onClose={onClose}
+    >
+      {needsSignIn ? (
+        <Button label="Sign in" onPress={openSignIn} />
+      ) : (
+        <Button label="Try again" onPress={onRetry} />
+      )}
+      <Button
+        label="Delete from this phone only"
+        variant="plainDestructive"
+        onPress={onDeletePhoneOnly}
+      />
+      <Button label="Cancel" variant="plain" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { IconChip } from '@/components/ui/IconChip';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+/** Steps replace each other within one sheet, so a screen reader is told of each new title. */
+export function StepHeading({ icon, tone, title, message }) {
+  useAnnouncement(title);
+
+  return (
+    <View className="items-center gap-1 px-2 pb-2 pt-1">
+      <View className="pb-2">
+        <IconChip icon={icon} tone={tone} isLarge />
+      </View>
+      <Text role="heading" variant="figure" className="text-center">
+        {title}
+      </Text>
+      <Text variant="secondary" className="max-w-full text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { BACKUP_STATUS_KEY, useBackupStatus, useServerUrl } from './useBackupStatus';
+import { DIARY_QUERY_KEY, LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
+import { useIsOnline } from './useIsOnline';
+import { createApi } from '@/api/client';
+import { useAdapters } from '@/context/AdaptersContext';
+import { useDatabase } from '@/context/DatabaseContext';
+import { useSyncServices } from '@/context/SyncContext';
+import { deleteOrphanedToken } from '@/sync/session';
+import { createSyncRunner } from '@/sync/syncLoop';
+
+const SYNC_QUERY_KEY = ['sync'];
+
+/** Builds the value of SyncContext, once. */
+export function useCreateSyncServices() {
+  const { secureStore } = useAdapters();
+  const serverUrl = useServerUrl();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+
+  const [value] = useState(() => {
+    const services = { database, secureStore, api: createApi(serverUrl) };
+    const syncRecords = createSyncRunner(services, {
+      getNow: () => new Date(),
+      onRecordsReceived: () => queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY }),
+    });
+    return { ...services, syncRecords };
+  });
+  return value;
+}
+
+/** The state of the latest sync; `refetch` starts another. */
+export function useSyncQuery({ isAutomatic = false } = {}) {
+  const { syncRecords } = useSyncServices();
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: SYNC_QUERY_KEY,
+    async queryFn() {
+      try {
+        await syncRecords();
+        return null;
+      } finally {
+        await queryClient.invalidateQueries({
+          queryKey: [...DIARY_QUERY_KEY, ...BACKUP_STATUS_KEY],
+        });
+      }
+    },
+    enabled: isAutomatic,
+    // A query without data ignores an invalidation during its first fetch, and would miss a save.
+    initialData: null,
+    networkMode: 'always',
+    gcTime: 0,
+    // A phone often reports a connection a moment before it can use it.
+    retry: 2,
+  });
+}
+
+/** While signed in, syncs at launch, on reconnect, on foreground and after every mutation. */
+export function useAutomaticSync() {
+  const services = useSyncServices();
+  const queryClient = useQueryClient();
+  const hasServer = useServerUrl() !== null;
+  const isOnline = useIsOnline();
+  const isSignedIn = useBackupStatus().data?.isSignedIn === true;
+
+  // The query is always stale, so it also runs whenever it becomes enabled.
+  useSyncQuery({ isAutomatic: hasServer && isSignedIn && isOnline });
+
+  useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['orphanedToken'],
+    queryFn: () => deleteOrphanedToken(services).then(() => null),
+  });
+
+  useEffect(() => {
+    const requestSync = () => queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY });
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') requestSync();
+    });
+    const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
+      if (event.action?.type === 'success') requestSync();
+    });
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFromMutations();
+    };
+  }, [queryClient]);
+}
