@@ -39,6 +39,12 @@ export function hasAxisLabel(index, { barCount, slotWidth, labelWidth }) {
   return (barCount - 1 - index) % Math.ceil(labelWidth / slotWidth) === 0;
 }
 
+/** A label's x relative to its slot: centred on the bar, but never past an end of the chart. */
+export function getAxisLabelOffset(index, { barCount, slotWidth, labelWidth }) {
+  const centeredX = (index + 0.5) * slotWidth - labelWidth / 2;
+  return Math.max(0, Math.min(centeredX, barCount * slotWidth - labelWidth)) - index * slotWidth;
+}
+
 /** A ring that fills a square of side `size`; `arcLength` is `percent` of its circumference. */
 export function getRingGeometry({ size, strokeWidth, percent }) {
   const radius = (size - strokeWidth) / 2;

@@ -1,4 +1,10 @@
-import { getBarLayout, getRingGeometry, hasAxisLabel, listBarLayers } from '../chartGeometry';
+import {
+  getAxisLabelOffset,
+  getBarLayout,
+  getRingGeometry,
+  hasAxisLabel,
+  listBarLayers,
+} from '../chartGeometry';
 
 describe('getBarLayout', () => {
   it('centres each bar in an equal share of the width', () => {
@@ -40,6 +46,16 @@ it('spaces axis labels backward from the last bar', () => {
   expect([0, 1, 2, 3, 4, 5, 6, 7].filter((index) => hasAxisLabel(index, layout))).toEqual([
     1, 4, 7,
   ]);
+});
+
+it.each([
+  ['starts the first label with the chart', 0, 0],
+  ['centres a label on its bar', 3, -15],
+  ['ends the last label with the chart', 7, -30],
+])('%s', (_, index, expectedOffset) => {
+  expect(getAxisLabelOffset(index, { barCount: 8, slotWidth: 20, labelWidth: 50 })).toBe(
+    expectedOffset,
+  );
 });
 
 it('fits the ring and its stroke in the square', () => {

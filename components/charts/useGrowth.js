@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const GROWTH_DURATION = 500;
+
+/**
+ * A shared value that grows from 0 to `targetValue` on the UI thread and follows its changes.
+ * Under Reduce Motion, `withTiming` sets it at once.
+ */
+export function useGrowth(targetValue) {
+  const value = useSharedValue(0);
+
+  useEffect(() => {
+    value.set(
+      withTiming(targetValue, { duration: GROWTH_DURATION, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [targetValue, value]);
+
+  return value;
+}
