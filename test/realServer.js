@@ -1,12 +1,5 @@
-// The server's helpers are ES modules that use `import.meta`, which a test runner's loader would
-// compile to CommonJS, so Node's own loader imports them.
-const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
-
-/** The production server with a temporary database and loopback SMTP, inspected as the fake is. */
-export async function startRealServer(settings) {
-  const { startProductionServer } = requireWithNode('../server/test/helpers/productionServer.js');
-  const { baseUrl, database, smtpServer, stop } = await startProductionServer(settings);
-
+/** Gives the result of the server's `startProductionServer` the inspectors of the fake server. */
+export function addInspectors({ baseUrl, database, smtpServer, stop }) {
   async function listRecords(email) {
     const rows = await database.queryRows(
       `SELECT record_json FROM records JOIN accounts ON accounts.id = account_id
@@ -23,4 +16,12 @@ export async function startRealServer(settings) {
     expireSessions: () => database.queryRows('DELETE FROM sessions'),
     stop,
   };
+}
+
+/** Starts the production server from Jest, with a temporary database and loopback SMTP. */
+export async function startRealServer() {
+  // The launcher uses `import.meta`, which Jest's loader lacks, so Node's own loader imports it.
+  const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
+  const { startProductionServer } = requireWithNode('../server/test/helpers/productionServer.js');
+  return addInspectors(await startProductionServer());
 }

@@ -14,7 +14,7 @@ export function AccountSwitchQuestion({ accountSwitch, email, onAnswer }) {
 
   function describeRemoval() {
     if (isBackupDeleted) return 'The old backup is gone, so removing loses every record.';
-    if (unsyncedCount === 0) return `Every record is backed up to ${previousEmail}.`;
+    if (unsyncedCount === 0) return `Every record was backed up to ${previousEmail}.`;
     return `${formatCount(unsyncedCount, 'record')} never reached that backup and would be lost if removed.`;
   }
 

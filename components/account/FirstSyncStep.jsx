@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { AccountSheet } from './AccountSheet';
 import { TransferMessage } from './TransferMessage';
 import { Button } from '@/components/ui/Button';
@@ -75,5 +76,9 @@ export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) 
     );
   }
 
-  return <AccountSheet isComplete={isComplete}>{renderState()}</AccountSheet>;
+  return (
+    <AccountSheet isComplete={isComplete}>
+      <View className="grow justify-center pb-16">{renderState()}</View>
+    </AccountSheet>
+  );
 }

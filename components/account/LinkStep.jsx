@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { AccountSheet } from './AccountSheet';
 import { AccountSwitchQuestion } from './AccountSwitchQuestion';
 import { SamePersonQuestion } from './SamePersonQuestion';
@@ -56,18 +57,21 @@ export function LinkStep({ credentials, questions }) {
         />
       )}
       {!isAnswered && <Button label="Cancel" variant="plain" onPress={cancel} />}
-      {isAnswered && !isError && (
-        <TransferMessage title="Signing in" message="This takes only a moment." />
-      )}
-      {isError && (
-        <StateMessage
-          icon={CircleAlert}
-          tone="accent"
-          title="Signing in did not finish"
-          message="Nothing has been changed. Check that the phone has free space, then try again."
-        >
-          <Button label="Try again" onPress={() => linkAccount({ credentials, answers })} />
-        </StateMessage>
+      {isAnswered && (
+        <View className="grow justify-center pb-16">
+          {isError ? (
+            <StateMessage
+              icon={CircleAlert}
+              tone="accent"
+              title="Signing in did not finish"
+              message="Nothing has been changed. Check that the phone has free space, then try again."
+            >
+              <Button label="Try again" onPress={() => linkAccount({ credentials, answers })} />
+            </StateMessage>
+          ) : (
+            <TransferMessage title="Signing in" message="This takes only a moment." />
+          )}
+        </View>
       )}
     </AccountSheet>
   );
