@@ -1,4 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
+import { AppLock } from '@/components/app-lock/AppLock';
 import { AppProviders } from '@/components/root/AppProviders';
 import { RootStack } from '@/components/root/RootStack';
 
@@ -12,7 +13,9 @@ SplashScreen.preventAutoHideAsync();
 export default function RootLayout() {
   return (
     <AppProviders>
-      <RootStack />
+      <AppLock>
+        <RootStack />
+      </AppLock>
     </AppProviders>
   );
 }

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { LockOverlay } from './LockOverlay';
+import { FailureScreen } from '@/components/root/FailureScreen';
+import { useAppLock } from '@/hooks/useAppLock';
+import { useAppLockSetting } from '@/hooks/useAppLockSetting';
+
+/** `children` stay mounted under the overlay, so an open form keeps its input. */
+function LockableContent({ isEnabled, children }) {
+  const lock = useAppLock(isEnabled);
+
+  return (
+    <>
+      {/* A collapsable view would reparent the native screens whenever aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={lock.isLocked} className="flex-1">
+        {children}
+      </View>
+      {lock.isCovered && <LockOverlay lock={lock} />}
+    </>
+  );
+}
+
+/** Renders nothing until the setting is read, so the content and its overlay share a first frame. */
+export function AppLock({ children }) {
+  const settingQuery = useAppLockSetting();
+
+  if (settingQuery.isLoadingError) {
+    return (
+      <FailureScreen
+        title="Morrow could not start"
+        message="Its settings could not be read just now. Nothing has been deleted."
+        onRetry={() => settingQuery.refetch()}
+      />
+    );
+  }
+  if (settingQuery.isPending) return null;
+  return <LockableContent isEnabled={settingQuery.data}>{children}</LockableContent>;
+}
