@@ -1,7 +1,15 @@
-import { createRecordId, saveRecords } from './localEdits';
+import { createRecordId, deleteRecords, saveRecords } from './localEdits';
 import { selectRecords } from './recordTables';
 import { getSetting, setSetting } from './settings';
 import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
+
+/** Selects each type's rows of one profile. Doses come first: they are found through their nights. */
+export const DIARY_CONDITIONS = {
+  medicationDose: 'nightRecordId IN (SELECT id FROM nightRecords WHERE profileId = ?)',
+  nightRecord: 'profileId = ?',
+  medication: 'profileId = ?',
+  achievement: 'profileId = ?',
+};
 
 export function listProfiles(connection) {
   return selectRecords(connection, 'profile', 'WHERE deleted = 0 ORDER BY createdAt, id');
@@ -39,4 +47,15 @@ export async function updateProfile(connection, { id, ...changedFields }, now) {
   ]);
   if (!profile) throw new Error(`No profile has id ${id}`);
   await saveRecords(connection, 'profile', [{ ...profile, ...changedFields }], now);
+}
+
+/** Turns a profile and all of its records into tombstones, and deletes its drafts. */
+export async function removeDiary(connection, profileId, now) {
+  const conditions = { ...DIARY_CONDITIONS, profile: 'id = ?' };
+  for (const [recordType, condition] of Object.entries(conditions)) {
+    const clause = `WHERE ${condition} AND deleted = 0`;
+    const records = await selectRecords(connection, recordType, clause, [profileId]);
+    await deleteRecords(connection, recordType, records, now);
+  }
+  await connection.runAsync('DELETE FROM nightDrafts WHERE profileId = ?', [profileId]);
 }

@@ -1,5 +1,5 @@
 import { useDiaryMutation } from './useDiaryMutation';
-import { createProfile, updateProfile } from '@/db/profiles';
+import { createProfile, removeDiary, setActiveProfile, updateProfile } from '@/db/profiles';
 
 export function useCreateProfile() {
   return useDiaryMutation(createProfile);
@@ -8,4 +8,14 @@ export function useCreateProfile() {
 /** Takes `{ id, ...changedFields }`. */
 export function useUpdateProfile() {
   return useDiaryMutation(updateProfile);
+}
+
+/** Takes a profile id. */
+export function useSwitchDiary() {
+  return useDiaryMutation(setActiveProfile);
+}
+
+/** Takes a profile id. */
+export function useRemoveDiary(onSuccess) {
+  return useDiaryMutation(removeDiary, { onSuccess });
 }

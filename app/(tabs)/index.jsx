@@ -1,4 +1,6 @@
 import { SkyScreen } from '@/components/art/SkyScreen';
+import { DiarySwitcher } from '@/components/diaries/DiarySwitcher';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { LastNightCard } from '@/components/today/LastNightCard';
 import { Shortcuts } from '@/components/today/Shortcuts';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -17,10 +19,12 @@ export default function TodayScreen() {
 
   return (
     <SkyScreen header={<TodayHeader />}>
+      <DiarySwitcher />
       <QueryState queries={[lastNightQuery, outcomesQuery, achievementsQuery]}>
         {(lastNight, nightOutcomes, achievements) => (
           <>
             <LastNightCard source={lastNight} />
+            <ReminderOffer />
             <TodayProgress nightOutcomes={nightOutcomes} achievements={achievements} />
           </>
         )}

@@ -57,7 +57,7 @@ const TOPICS = [
     title: 'Deleting',
     paragraphs: [
       'Delete all data, in Settings, erases every diary from this phone and from your backup account.',
-      'It cannot reach files that you have shared, or safety copies that the server’s operator has kept.',
+      'It cannot reach your other phones, files that you have shared, or safety copies that the server’s operator has kept.',
     ],
   },
 ];

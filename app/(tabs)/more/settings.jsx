@@ -1,3 +1,4 @@
+import { ReminderSection } from '@/components/reminders/ReminderSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DeleteDataRow } from '@/components/settings/DeleteDataRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
@@ -7,6 +8,7 @@ export default function SettingsScreen() {
   return (
     <StackScreen title="Settings">
       <ProfileCard />
+      <ReminderSection />
       <AboutSection />
       <DeleteDataRow />
     </StackScreen>

@@ -1,0 +1,12 @@
+import { useDiaryQuery } from './useDiaryQuery';
+import { useNow } from '@/context/ClockContext';
+import { listRecordedNights } from '@/db/recordedNights';
+import { getReminderRange } from '@/lib/reminders';
+
+/** The recorded nights of every diary, from last night on. */
+export function useRecentNights() {
+  const range = getReminderRange(useNow());
+  return useDiaryQuery(['recentNights', range], (connection) =>
+    listRecordedNights(connection, range),
+  );
+}

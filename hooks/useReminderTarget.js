@@ -1,0 +1,7 @@
+import { useDiaryMutation } from './useDiaryMutation';
+import { activateReminderTarget } from '@/db/reminders';
+
+/** Takes a tap. `onSuccess` receives whether to open its night, and then the tap. */
+export function useActivateReminderTarget({ onSuccess, onError }) {
+  return useDiaryMutation(activateReminderTarget, { onSuccess, onError });
+}
