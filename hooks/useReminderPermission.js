@@ -7,7 +7,7 @@ import { getPermissionAnswer, setPermissionAnswer } from '@/db/reminders';
 
 /**
  * `permission` is `granted`, `denied` or `undetermined`, or `null` while it is unknown.
- * `isAnswered` is also true after "Not now".
+ * `isAnswered` is also true after "Not now", and while the answer loads, so that no offer flashes.
  */
 export function useReminderPermission() {
   const { permission } = useReminderStatus();

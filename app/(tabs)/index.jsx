@@ -1,3 +1,4 @@
+import { BackupStoppedNotice } from '@/components/account/BackupStoppedNotice';
 import { SkyScreen } from '@/components/art/SkyScreen';
 import { DiarySwitcher } from '@/components/diaries/DiarySwitcher';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
@@ -24,6 +25,7 @@ export default function TodayScreen() {
         {(lastNight, nightOutcomes, achievements) => (
           <>
             <LastNightCard source={lastNight} />
+            <BackupStoppedNotice />
             <ReminderOffer />
             <TodayProgress nightOutcomes={nightOutcomes} achievements={achievements} />
           </>

@@ -1,3 +1,4 @@
+import { AccountSection } from '@/components/account/AccountSection';
 import { ReminderSection } from '@/components/reminders/ReminderSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DeleteDataRow } from '@/components/settings/DeleteDataRow';
@@ -9,6 +10,7 @@ export default function SettingsScreen() {
     <StackScreen title="Settings">
       <ProfileCard />
       <ReminderSection />
+      <AccountSection />
       <AboutSection />
       <DeleteDataRow />
     </StackScreen>
