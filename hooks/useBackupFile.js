@@ -1,7 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
+import { useDiaryMutation } from './useDiaryMutation';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { listBackupRecords } from '@/db/backupRecords';
+import { matchDiaries, restoreDiaries } from '@/db/backupRestore';
+import { groupByDiary } from '@/lib/backupFile/diaries';
+import { readBackupFile } from '@/lib/backupFile/parsing';
 import { buildBackupFile } from '@/lib/backupFile/serialization';
 
 const MUTATION_OPTIONS = { networkMode: 'always', gcTime: 0 };
@@ -16,4 +20,25 @@ export function useShareBackupFile() {
       await files.shareText(buildBackupFile(await database.read(listBackupRecords), new Date()));
     },
   });
+}
+
+/** Picks and validates a file without writing anything. `data` is `null` after a cancellation. */
+export function useOpenBackupFile() {
+  const { files } = useAdapters();
+  const database = useDatabase();
+  return useMutation({
+    ...MUTATION_OPTIONS,
+    async mutationFn() {
+      const file = await files.pickFile();
+      if (!file) return null;
+      const { savedAt, records } = await readBackupFile(file);
+      const diaries = groupByDiary(records);
+      const matches = await database.read((connection) => matchDiaries(connection, diaries));
+      return { savedAt, diaries, ...matches };
+    },
+  });
+}
+
+export function useRestoreDiaries() {
+  return useDiaryMutation(restoreDiaries);
 }

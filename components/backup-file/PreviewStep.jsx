@@ -1,0 +1,43 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { DiarySummaryCard } from './DiarySummaryCard';
+import { RestoreSheet } from './RestoreSheet';
+import { StepHeading } from '@/components/account/StepHeading';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useDateFormats } from '@/context/LocaleContext';
+import { formatPlainDate } from '@/lib/plainDates';
+
+export function PreviewStep({ backup, hasQuestion, hasFailed, onConfirm, onChooseFile }) {
+  const { formatDate } = useDateFormats();
+  const { savedAt, diaries, localProfiles } = backup;
+
+  const footer = (
+    <>
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message="The restore did not finish, and nothing was changed. Check that the phone has free space, then try again."
+        />
+      )}
+      <Button label={hasQuestion ? 'Continue' : 'Restore'} onPress={onConfirm} />
+    </>
+  );
+
+  return (
+    <RestoreSheet footer={footer}>
+      <StepHeading
+        icon={FileCheck}
+        tone="dry"
+        title={`This file holds ${diaries.length === 1 ? '1 diary' : `${diaries.length} diaries`}`}
+        message={`Saved on ${formatDate(formatPlainDate(new Date(savedAt)), 'dateLong')}`}
+      />
+      {diaries.map((diary) => (
+        <DiarySummaryCard key={diary.profile.id} diary={diary} />
+      ))}
+      {localProfiles.length > 0 && (
+        <Notice message="Where this phone and the file have the same night, the later edit is kept. Anything that you removed since the file was saved comes back." />
+      )}
+      <Button label="Choose another file" variant="plain" onPress={onChooseFile} />
+    </RestoreSheet>
+  );
+}

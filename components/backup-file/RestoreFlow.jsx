@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { PreviewStep } from './PreviewStep';
+import { RestoredStep } from './RestoredStep';
+import { RestoreSheet } from './RestoreSheet';
+import { SamePersonQuestion } from '@/components/account/SamePersonQuestion';
+import { TransferMessage } from '@/components/account/TransferMessage';
+import { Button } from '@/components/ui/Button';
+import { useRestoreDiaries } from '@/hooks/useBackupFile';
+import { findOpenQuestion } from '@/lib/backupFile/diaries';
+
+/** Shows a validated file, asks each open question, then restores. Until then nothing is written. */
+export function RestoreFlow({ backup, onChooseFile }) {
+  const { diaries, localProfiles } = backup;
+  const [question, setQuestion] = useState(null);
+  const restore = useRestoreDiaries();
+
+  function askOrRestore(targetProfileIds) {
+    const openQuestion = findOpenQuestion(diaries, localProfiles, targetProfileIds);
+    setQuestion(openQuestion && { ...openQuestion, targetProfileIds });
+    if (!openQuestion) restore.submit({ diaries, targetProfileIds });
+  }
+
+  if (restore.isSuccess) return <RestoredStep backup={backup} storedCount={restore.data} />;
+  if (restore.isPending) {
+    return (
+      <RestoreSheet>
+        <TransferMessage title="Restoring" message="A long diary can take a few seconds." />
+      </RestoreSheet>
+    );
+  }
+  if (question) {
+    const { profile, candidateProfiles, targetProfileIds } = question;
+    return (
+      <RestoreSheet>
+        <SamePersonQuestion
+          profile={profile}
+          candidateProfiles={candidateProfiles}
+          message={`The file has a diary for ${profile.nickname} that is not on this phone.`}
+          onAnswer={(targetId) => askOrRestore({ ...targetProfileIds, [profile.id]: targetId })}
+        />
+        <Button label="Back" variant="plain" onPress={() => setQuestion(null)} />
+      </RestoreSheet>
+    );
+  }
+  return (
+    <PreviewStep
+      backup={backup}
+      hasQuestion={findOpenQuestion(diaries, localProfiles, backup.targetProfileIds) !== null}
+      hasFailed={restore.isError}
+      onConfirm={() => askOrRestore(backup.targetProfileIds)}
+      onChooseFile={onChooseFile}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { DiarySummaryCard } from './DiarySummaryCard';
+import { RestoreSheet } from './RestoreSheet';
+import { StepHeading } from '@/components/account/StepHeading';
+import { Button } from '@/components/ui/Button';
+
+export function RestoredStep({ backup: { diaries }, storedCount }) {
+  const [isComplete, setIsComplete] = useState(false);
+  const restoredTitle = diaries.length === 1 ? 'Your diary is back' : 'Your diaries are back';
+
+  return (
+    <RestoreSheet
+      isComplete={isComplete}
+      footer={<Button label="Done" onPress={() => setIsComplete(true)} />}
+    >
+      <StepHeading
+        icon={CircleCheck}
+        tone="dry"
+        title={storedCount > 0 ? restoredTitle : 'Already up to date'}
+        message={
+          storedCount > 0
+            ? 'Everything in the file is now on this phone.'
+            : 'The file held nothing new, so nothing was changed.'
+        }
+      />
+      {diaries.map((diary) => (
+        <DiarySummaryCard key={diary.profile.id} diary={diary} />
+      ))}
+    </RestoreSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { getEarlierDate, getLaterDate } from '@/lib/plainDates';
+
+/** @typedef {{ profile: object, records: import('@/lib/reassignRecords').DiaryRecords }} Diary */
+
+/**
+ * @param {import('@/schemas/backupFile').BackupRecords} records With every parent present.
+ * @returns {Diary[]}
+ */
+export function groupByDiary({ profile: profiles, ...childRecords }) {
+  const diaries = profiles.map((profile) => ({
+    profile,
+    records: { medication: [], nightRecord: [], medicationDose: [], achievement: [] },
+  }));
+  const diariesByParentId = new Map(diaries.map((diary) => [diary.profile.id, diary]));
+  for (const { id, profileId } of childRecords.nightRecord) {
+    diariesByParentId.set(id, diariesByParentId.get(profileId));
+  }
+  for (const [recordType, records] of Object.entries(childRecords)) {
+    for (const record of records) {
+      const diary = diariesByParentId.get(record.profileId ?? record.nightRecordId);
+      diary.records[recordType].push(record);
+    }
+  }
+  return diaries;
+}
+
+/** @param {Diary} diary */
+export function summarizeDiary({ records: { nightRecord, medication, achievement } }) {
+  const nightDates = nightRecord.map(({ nightDate }) => nightDate);
+  return {
+    nightCount: nightDates.length,
+    nightRange:
+      nightDates.length > 0
+        ? { from: nightDates.reduce(getEarlierDate), to: nightDates.reduce(getLaterDate) }
+        : null,
+    medicationCount: medication.length,
+    // Two phones can each unlock the same badge.
+    badgeCount: new Set(achievement.map(({ code }) => code)).size,
+  };
+}
+
+/**
+ * The next "same person or someone else?" question, or `null`. Two diaries of one file are two
+ * people, so a local profile that is already a target is no candidate.
+ *
+ * @param {Diary[]} diaries
+ */
+export function findOpenQuestion(diaries, localProfiles, targetProfileIds) {
+  const diary = diaries.find(({ profile }) => !(profile.id in targetProfileIds));
+  const assignedIds = Object.values(targetProfileIds);
+  const candidateProfiles = localProfiles.filter(({ id }) => !assignedIds.includes(id));
+  return diary && candidateProfiles.length > 0
+    ? { profile: diary.profile, candidateProfiles }
+    : null;
+}
