@@ -12,8 +12,8 @@ const TONES = [
 ];
 
 const SIZES = {
-  small: { circle: 'size-9', text: 'text-base' },
-  large: { circle: 'size-14', text: 'text-xl' },
+  small: { circle: 'size-8', text: 'text-base' },
+  large: { circle: 'size-12', text: 'text-xl' },
 };
 
 /** The nickname's first character; decorative. @param {{ size: keyof typeof SIZES }} props */

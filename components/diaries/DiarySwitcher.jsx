@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { DiaryOption } from './DiaryOption';
+import { Card } from '@/components/ui/Card';
 import { useActiveProfile, useProfiles } from '@/context/ProfilesContext';
 
 /** Wraps instead of scrolling, so that nobody who needs a check-in is out of view. */
@@ -10,18 +10,18 @@ export function DiarySwitcher() {
   if (profiles.length < 2) return null;
 
   return (
-    <View role="radiogroup" aria-label="Diaries" className="flex-row flex-wrap gap-2">
+    <Card role="radiogroup" aria-label="Diaries" className="flex-row flex-wrap gap-0 p-1.5">
       {profiles.map((profile) => (
         <DiaryOption
           key={profile.id}
           profile={profile}
           avatarSize="small"
           className={twMerge(
-            'max-w-full grow gap-2 rounded-3xl border-2 bg-card p-2',
+            'min-w-[50%] max-w-full grow gap-2 rounded-2xl border-2 p-1.5',
             profile.id === activeProfile.id ? 'border-primary' : 'border-card',
           )}
         />
       ))}
-    </View>
+    </Card>
   );
 }

@@ -39,8 +39,8 @@ export function ReminderOffer() {
             Would a reminder help?
           </Text>
           <Text variant="caption">
-            One at {formatTime(reminderTime)}, only if last night is not recorded yet. It never says
-            what Morrow is for. Your phone will ask you to allow it.
+            Each day at {formatTime(reminderTime)}, unless last night is already recorded. It never
+            says what Morrow is for. Your phone will ask you to allow it.
           </Text>
         </View>
       </View>

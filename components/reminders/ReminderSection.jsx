@@ -13,7 +13,7 @@ import { useUpdateProfile } from '@/hooks/useProfileMutations';
 import { useReminderPermission, useRequestPermission } from '@/hooks/useReminderPermission';
 import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
 
-const CAPTION = 'Only if last night is not recorded yet.';
+const CAPTION = 'Only when a check-in is due.';
 
 export function ReminderSection() {
   const { id, reminderTime } = useActiveProfile();

@@ -83,7 +83,7 @@ describe('the switcher on Today', () => {
     await press('Dry');
 
     expect(screen.getByRole('radio', { name: 'Sam, Checked in' })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Robin, Needs a check-in' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Robin, Check-in due' })).toBeOnTheScreen();
   });
 
   it('asks for no check-in before the treatment start', async () => {
