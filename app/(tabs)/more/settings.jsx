@@ -1,4 +1,6 @@
 import { AccountSection } from '@/components/account/AccountSection';
+import { AppLockSection } from '@/components/app-lock/AppLockSection';
+import { BackupFileSection } from '@/components/backup-file/BackupFileSection';
 import { ReminderSection } from '@/components/reminders/ReminderSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DeleteDataRow } from '@/components/settings/DeleteDataRow';
@@ -11,6 +13,8 @@ export default function SettingsScreen() {
       <ProfileCard />
       <ReminderSection />
       <AccountSection />
+      <BackupFileSection />
+      <AppLockSection />
       <AboutSection />
       <DeleteDataRow />
     </StackScreen>
