@@ -12,6 +12,12 @@ import { deleteOrphanedToken } from '@/sync/session';
 import { createSyncRunner } from '@/sync/syncLoop';
 
 const SYNC_QUERY_KEY = ['sync'];
+const MAX_RETRY_COUNT = 2;
+
+/** A phone often reports a connection a moment before it can use it. A refusal would only repeat. */
+function shouldRetry(failureCount, { status }) {
+  return failureCount < MAX_RETRY_COUNT && (status === null || status >= 500);
+}
 
 /** Builds the value of SyncContext, once. */
 export function useCreateSyncServices() {
@@ -53,8 +59,7 @@ export function useSyncQuery({ isAutomatic = false } = {}) {
     initialData: null,
     networkMode: 'always',
     gcTime: 0,
-    // A phone often reports a connection a moment before it can use it.
-    retry: 2,
+    retry: shouldRetry,
   });
 }
 
