@@ -1,0 +1,42 @@
+import Pill from 'lucide-react-native/icons/pill';
+import { AddMedicationButton } from '@/components/medications/AddMedicationButton';
+import { MedicationSections } from '@/components/medications/MedicationSections';
+import { openMedicationForm } from '@/components/medications/openMedicationSheets';
+import { Button } from '@/components/ui/Button';
+import { QueryState } from '@/components/ui/QueryState';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useMedications, useRecentNightRecords } from '@/hooks/useMedications';
+
+function EmptyState() {
+  return (
+    <StateMessage
+      icon={Pill}
+      tone="medication"
+      title="No medications yet"
+      message="If a medicine is part of the treatment, add it here. You can then tick it off at each check-in, and it goes in the report for the doctor or nurse."
+    >
+      <Button label="Add medication" onPress={() => openMedicationForm()} />
+    </StateMessage>
+  );
+}
+
+export default function MedicationsScreen() {
+  const medicationsQuery = useMedications();
+  const nightRecordsQuery = useRecentNightRecords();
+  const hasMedications = medicationsQuery.data?.length > 0;
+
+  return (
+    <StackScreen title="Medications" footer={hasMedications && <AddMedicationButton />}>
+      <QueryState queries={[medicationsQuery, nightRecordsQuery]}>
+        {(medications, nightRecords) =>
+          hasMedications ? (
+            <MedicationSections medications={medications} nightRecords={nightRecords} />
+          ) : (
+            <EmptyState />
+          )
+        }
+      </QueryState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { RECENT_NIGHT_COUNT } from '@/hooks/useMedications';
+import { formatCount } from '@/lib/text';
+
+/**
+ * @param {object} props
+ * @param {import('@/lib/adherence').Adherence} [props.adherence]
+ * @param {boolean} props.isTruncated Whether the medication started before the counted nights.
+ */
+export function AdherenceSummary({ adherence, status, isTruncated }) {
+  const rangeSuffix = isTruncated ? ` in the last ${RECENT_NIGHT_COUNT} days` : '';
+
+  if (!adherence?.nightCount) {
+    if (status !== 'active') return null;
+    return (
+      <Text variant="caption">
+        No recorded nights{rangeSuffix || ' yet'}. It is on the list at each check-in.
+      </Text>
+    );
+  }
+
+  const { takenCount, nightCount, unansweredCount, percent } = adherence;
+  return (
+    <View className="gap-2">
+      <ProgressBar
+        fraction={takenCount / nightCount}
+        color={status === 'stopped' ? 'mutedForeground' : 'medication'}
+      />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text variant="caption">
+            Taken on {takenCount} of {formatCount(nightCount, 'recorded night')}
+            {rangeSuffix}
+          </Text>
+          {unansweredCount > 0 && (
+            <Text variant="caption">
+              No answer for {formatCount(unansweredCount, 'night')} recorded before it was added
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" className="font-heading text-foreground">
+          {percent}%
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { FormSheet } from './FormSheet';
+import { MedicationRow } from './MedicationRow';
+import { MedicineNotice } from './MedicineNotice';
+import { NightField } from './NightField';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/ToastHost';
+import { useNow } from '@/context/ClockContext';
+import { useDateFormats } from '@/context/LocaleContext';
+import { useUpdateMedication } from '@/hooks/useMedications';
+import { clampDate } from '@/lib/medicationPeriods';
+import { getLastNightDate } from '@/lib/nightDates';
+import { getLaterDate } from '@/lib/plainDates';
+import { createStopFormSchema } from '@/schemas/medicationForms';
+
+/** @param {{ source: import('@/db/medications').MedicationSource }} props */
+export function StopMedicationForm({ source: { medication, doseRange } }) {
+  const lastNightDate = getLastNightDate(useNow());
+  const { formatDate } = useDateFormats();
+  const update = useUpdateMedication(() => showToast({ title: 'End date saved' }));
+  const limits = { min: medication.startDate, max: medication.endDate };
+  const latestDate = getLaterDate(lastNightDate, doseRange?.to ?? lastNightDate);
+  const form = useForm({
+    resolver: zodResolver(
+      createStopFormSchema(medication, (date) => formatDate(date, 'dateShort')),
+    ),
+    defaultValues: { endDate: clampDate(latestDate, limits) },
+  });
+
+  return (
+    <FormSheet
+      title="Stop medication"
+      form={form}
+      mutation={update}
+      fixedValues={{ id: medication.id }}
+    >
+      <Card>
+        <MedicationRow medication={medication} />
+        <MedicineNotice name={medication.name} />
+      </Card>
+      <NightField control={form.control} name="endDate" title="Final night" limits={limits} />
+      <Text variant="caption" className="px-1">
+        After this night it moves to Stopped, and new check-ins no longer ask about it. Past
+        check-ins stay as they are.
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { openApp, pressButton } from './support/app';
+
+const LONG_NAME = 'Desmopressinacetate'.repeat(4).slice(0, 60);
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, '/more/medications?sample=child');
+  await pressButton(page, 'Add medication');
+  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Add medication' })).toBeHidden();
+});
+
+test('wraps a 60-character name beside its menu at 320 pt', async ({ page }) => {
+  const name = page.getByText(LONG_NAME, { exact: true });
+  const menuButton = page.getByRole('button', { name: `Options for ${LONG_NAME}` });
+  await name.scrollIntoViewIfNeeded();
+
+  await expect(menuButton).toBeInViewport({ ratio: 1 });
+  expect(await name.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
+test('scrolls the last card clear of the add button', async ({ page }) => {
+  const lastNotice = page.getByText(/only sips of drink/).last();
+  const addButtonBox = await page.getByRole('button', { name: 'Add medication' }).boundingBox();
+
+  await page.mouse.move(160, 200);
+  await page.mouse.wheel(0, 2000);
+
+  await expect
+    .poll(async () => {
+      const { y, height } = await lastNotice.boundingBox();
+      return y + height;
+    })
+    .toBeLessThan(addButtonBox.y);
+});

@@ -1,0 +1,13 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
+import { useAdapters } from '@/context/AdaptersContext';
+
+export function useMedicationSuggestions(query) {
+  const { medicationSuggestions } = useAdapters();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['medicationSuggestions', query],
+    queryFn: () => medicationSuggestions.suggest(query),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,35 @@
+import { buildDose, buildNightRecord } from './builders';
+import { DESMOPRESSIN } from './diaries';
+import { enterText, press } from './renderApp';
+import { listMedications } from '@/db/medications';
+import { shiftPlainDate } from '@/lib/plainDates';
+
+/**
+ * The `diaries` option of `renderApp` for one diary with DESMOPRESSIN.
+ *
+ * @param {string} pattern One character a night from `firstDate`: T taken, N not taken, ? no dose row.
+ */
+export function buildMedicatedDiaries(firstDate, pattern, overrides) {
+  const nightRecords = [...pattern].map((symbol, index) =>
+    buildNightRecord({
+      nightDate: shiftPlainDate(firstDate, index),
+      doses: symbol === '?' ? [] : [buildDose(DESMOPRESSIN, symbol === 'T')],
+    }),
+  );
+  return [{ medications: [{ ...DESMOPRESSIN, ...overrides }], nightRecords }];
+}
+
+export function readMedications({ database, profileIds }, profileId = profileIds.at(-1)) {
+  return database.read((connection) => listMedications(connection, profileId));
+}
+
+export async function chooseMenuAction(title) {
+  await press('Options for Desmopressin 120 mcg');
+  await press(new RegExp(`^${title},`));
+}
+
+export async function pickDate(title, date) {
+  await press(new RegExp(`^${title},`));
+  await enterText(title, date);
+  await press('Done');
+}
