@@ -83,5 +83,9 @@ export function getReminderTarget(
   );
   const candidates = matchingProfiles.length > 0 ? matchingProfiles : orderedProfiles;
   const [dueProfile] = listDueProfiles(candidates, nightDate, recordedNights);
-  return { profileId: (dueProfile ?? candidates[0]).id, isDue: dueProfile !== undefined };
+  const profileInTreatment = candidates.find(({ treatmentStart }) => treatmentStart <= nightDate);
+  return {
+    profileId: (dueProfile ?? profileInTreatment ?? candidates[0]).id,
+    isDue: dueProfile !== undefined,
+  };
 }

@@ -130,6 +130,16 @@ describe('getReminderTarget', () => {
     expect(target).toEqual({ profileId: 'robin', isDue: false });
   });
 
+  it('passes over a profile whose treatment started after the night', () => {
+    const target = getTarget({
+      profiles: [{ ...EARLY_ROBIN, id: 'alex', treatmentStart: '2027-01-11' }, EARLY_ROBIN],
+      recordedNights: [buildRecordedNight(EARLY_ROBIN)],
+      reminderTime: '07:45',
+    });
+
+    expect(target).toEqual({ profileId: 'robin', isDue: false });
+  });
+
   it('chooses among all profiles when none has that time any more', () => {
     const target = getTarget({ profiles: [ROBIN, SAM], reminderTime: '06:00' });
 
