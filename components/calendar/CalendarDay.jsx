@@ -27,14 +27,14 @@ export function CalendarDay({ date, marking: { nightDate, state, doses } }) {
       className={twMerge('w-full px-0.5 active:opacity-60', isUnavailable && 'opacity-50')}
     >
       <View
-        className={twMerge('min-h-[50px] items-center justify-center rounded-[15px]', className)}
+        className={twMerge('min-h-[50px] items-center justify-center rounded-[14px]', className)}
       >
         <Text variant="subheading" maxFontSizeMultiplier={1.4} style={{ color: colors[color] }}>
           {date.day}
         </Text>
         <View className="h-4">{icon && <Icon as={icon} color={color} size={15} />}</View>
       </View>
-      <View className="h-3.5 items-center pt-[3px]">
+      <View className="h-[15px] items-center pt-0.5">
         {doses.some(({ taken }) => taken) && (
           <View className="size-[7px] rounded-full bg-medication" />
         )}

@@ -55,7 +55,7 @@ export function CalendarView() {
           <Button
             label="This month"
             variant="soft"
-            className="min-h-11 rounded-full"
+            className="-my-1 min-h-11 rounded-full"
             onPress={navigation.showCurrentMonth}
           />
         )

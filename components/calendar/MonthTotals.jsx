@@ -1,9 +1,25 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Figure } from '@/components/charts/Figure';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { pluralize } from '@/lib/text';
+
+const MIN_PAIR_WIDTH = 155;
+
+/** The figures wrap in pairs, so that a narrow screen shows two rows of two. */
+function FigurePair({ figures }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="shrink grow flex-row" style={{ flexBasis: MIN_PAIR_WIDTH * fontScale }}>
+      {figures.map((figure) => (
+        <View key={figure.label} className="flex-1">
+          <Figure {...figure} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function MonthTotals({ firstDate, isCurrentMonth, stats }) {
   const { formatDate } = useDateFormats();
@@ -15,16 +31,24 @@ export function MonthTotals({ firstDate, isCurrentMonth, stats }) {
         {formatDate(firstDate, 'month')} {isCurrentMonth ? 'so far' : 'in total'}
       </Text>
       {recordedCount > 0 ? (
-        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-          <Figure value={`${dryPercent}%`} label="dry" />
-          <Figure value={dryCount} label={pluralize(dryCount, 'dry night')} />
-          <Figure value={wetCount} label={pluralize(wetCount, 'wet night')} />
-          <Figure value={unrecordedCount} label="not recorded" />
+        <View className="flex-row flex-wrap gap-y-2">
+          <FigurePair
+            figures={[
+              { value: `${dryPercent}%`, label: 'dry' },
+              { value: dryCount, label: pluralize(dryCount, 'dry night') },
+            ]}
+          />
+          <FigurePair
+            figures={[
+              { value: wetCount, label: pluralize(wetCount, 'wet night') },
+              { value: unrecordedCount, label: 'not recorded' },
+            ]}
+          />
         </View>
       ) : (
         <Text variant="secondary">
           {nightCount > 0
-            ? 'No nights recorded. Tap a grey night to fill it in.'
+            ? 'None recorded. Tap a grey night to add it.'
             : 'Nothing to count yet. Check in tomorrow morning.'}
         </Text>
       )}

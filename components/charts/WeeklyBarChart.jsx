@@ -8,6 +8,7 @@ import { DAYS_PER_WEEK } from '@/lib/plainDates';
 
 // The 14 weeks that 90 days can touch fit a 390 pt screen.
 const MIN_SLOT_WIDTH = 21;
+const AXIS_LINE_HEIGHT = 15;
 const INITIAL_BAR_COUNT = 18;
 // Leaves room for a label at either end, which is moved inward.
 const LABEL_SPACING_RATIO = 1.4;
@@ -41,8 +42,10 @@ export function WeeklyBarChart({ label, bars, describeBar, axisLabel, selectedIn
   const selectedListIndex = reverseIndex(selectedIndex);
 
   useEffect(() => {
-    listRef.current.scrollToIndex({ index: selectedListIndex, viewPosition: 0.5 });
-  }, [selectedListIndex]);
+    if (width === 0) return;
+    const centeringOffset = (selectedListIndex + 0.5) * slotWidth - width / 2;
+    listRef.current.scrollToOffset({ offset: Math.max(0, centeringOffset) });
+  }, [selectedListIndex, slotWidth, width]);
 
   function renderBar({ item: bar, index: listIndex }) {
     const index = reverseIndex(listIndex);
@@ -70,11 +73,15 @@ export function WeeklyBarChart({ label, bars, describeBar, axisLabel, selectedIn
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
-      <View className="justify-between" style={{ height: PLOT_HEIGHT }}>
+      <View className="-mt-2 justify-between" style={{ height: PLOT_HEIGHT + AXIS_LINE_HEIGHT }}>
         <AxisText>{DAYS_PER_WEEK}</AxisText>
         <AxisText>0</AxisText>
       </View>
       <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View
+          className="absolute inset-x-0 border-y border-border"
+          style={{ height: PLOT_HEIGHT }}
+        />
         <FlatList
           ref={listRef}
           horizontal

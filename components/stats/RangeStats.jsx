@@ -39,7 +39,7 @@ export function RangeStats({ range, nightRecords, medications, nightOutcomes, on
       <FigureTiles summary={summary} nightOutcomes={nightOutcomes} />
       {summary.weeklyBars.length > 0 && (
         <WeeklyCard
-          key={`${range.from}/${range.to}/${treatmentStart}`}
+          key={`${summary.treatmentRange.from}/${summary.treatmentRange.to}`}
           bars={summary.weeklyBars}
           dateStyle={dateStyle}
         />
