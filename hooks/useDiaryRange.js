@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useDiaryQuery } from './useDiaryQuery';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listMedications } from '@/db/medications';
-import { listNightRecords } from '@/db/nightRecords';
+import { listNightSummaries } from '@/db/nightSummaries';
 
 /**
  * Reads `{ range, nightRecords, medications }` for a tab. While a new range loads, the data of the
@@ -19,7 +19,7 @@ export function useDiaryRange(range) {
     ['diaryRange', id, range],
     async (connection) => ({
       range,
-      nightRecords: await listNightRecords(connection, id, range),
+      nightRecords: await listNightSummaries(connection, id, range),
       medications: await listMedications(connection, id),
     }),
     {

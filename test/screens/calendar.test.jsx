@@ -151,7 +151,7 @@ describe('the shortcut to unrecorded nights', () => {
 it('recovers from a failed read with "Try again"', async () => {
   const { adapters } = await renderApp();
   const connection = await adapters.sqlite.openDatabase();
-  jest.spyOn(connection, 'getAllAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(connection, 'getFirstAsync').mockRejectedValueOnce(new Error('disk I/O error'));
   await press('Calendar', 'tab');
 
   await press('Try again');

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { EN_GB, EN_US } from '@/test/builders';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { press, renderApp, returnToApp, waitUntilSettled } from '@/test/renderApp';
-import { switchProfile } from '@/test/switchProfile';
 
 const DIARY = { profile: { treatmentStart: '2026-11-20' } };
 
@@ -86,10 +85,11 @@ it('follows the clock into a new month', async () => {
 });
 
 it('returns to the current month when the active profile changes', async () => {
-  const app = await renderCalendar({ diaries: [DIARY, DIARY] });
+  await renderCalendar({ diaries: [{ profile: { ...DIARY.profile, nickname: 'Robin' } }, DIARY] });
   await press('Previous month');
 
-  await switchProfile(app, app.profileIds[0]);
+  await press('Today', 'tab');
+  await press(/^Robin/, 'radio');
   await press('Calendar', 'tab');
 
   expect(getHeading('January 2027')).toBeOnTheScreen();

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { buildNightRecord, buildNightRecords } from '@/test/builders';
 import { buildDiaries } from '@/test/diaries';
 import { press, renderApp, returnToApp } from '@/test/renderApp';
-import { switchProfile } from '@/test/switchProfile';
 
 const EMPTY_TITLE = 'Record at least 3 nights to see stats.';
 
@@ -53,10 +52,12 @@ describe('6 dry and 2 wet nights in the 30-day range', () => {
 });
 
 it('shows the default range of the other diary when the active profile changes', async () => {
-  const app = await renderStats([...buildDiaries('2027-01-02', 'DWWW'), {}]);
+  const nightRecords = buildNightRecords('2027-01-02', 'DWWW');
+  await renderStats([{ profile: { nickname: 'Robin' }, nightRecords }, {}]);
   await press('7 days', 'radio');
 
-  await switchProfile(app, app.profileIds[0]);
+  await press('Today', 'tab');
+  await press(/^Robin/, 'radio');
   await press('Stats', 'tab');
 
   expect(screen.getByLabelText('25% dry')).toBeOnTheScreen();
