@@ -2,13 +2,18 @@ import { expect, test } from '@playwright/test';
 import { openApp } from './support/app';
 
 const SWIPE_STEP_COUNT = 4;
+const SWIPE_STEP_SECONDS = 0.03;
 
 /** Playwright has no swipe of its own, so the touches go through the DevTools protocol. */
 async function swipeGrid(page, direction) {
   const [startX, endX] = direction === 'right' ? [50, 340] : [340, 50];
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Explicit timestamps give the swipe the same velocity on a busy machine.
+  let timestamp = Date.now() / 1000;
+  function dispatchTouch(type, touchPoints) {
+    timestamp += SWIPE_STEP_SECONDS;
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  }
 
   await dispatchTouch('touchStart', [{ x: startX, y: 250 }]);
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
