@@ -11,7 +11,7 @@ import { useExportDiary } from '@/hooks/useExportDiary';
 import { MAX_EXPORT_YEARS } from '@/lib/report/exportRange';
 import { getSharedDiary } from '@/lib/report/sharedDiary';
 
-const CAP_MESSAGE = `An export covers up to ${MAX_EXPORT_YEARS} years, so this one has the latest ${MAX_EXPORT_YEARS} years of the range. Choose Custom for earlier nights.`;
+const CAP_MESSAGE = `An export covers up to ${MAX_EXPORT_YEARS} years, so this one has the latest ${MAX_EXPORT_YEARS} years of the range. Earlier nights can go in a second export.`;
 
 export function ExportForm() {
   const [selection, setSelection] = useState({ preset: 'all' });

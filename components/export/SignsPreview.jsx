@@ -6,7 +6,12 @@ function Cells({ texts, className }) {
   return (
     <View className="flex-row gap-3">
       {texts.map((text, index) => (
-        <Text key={index} variant="caption" className={`flex-1 ${className}`}>
+        <Text
+          key={index}
+          variant="caption"
+          maxFontSizeMultiplier={1.7}
+          className={`flex-1 ${className}`}
+        >
           {text}
         </Text>
       ))}

@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/text';
+
+const MIN_FIGURE_WIDTH = 120;
 
 export function SummaryPreview({ report, format }) {
   const { title, rangeLabel, patientCaption, recordedCount, figures, reduction } = report;
+  const { fontScale } = useWindowDimensions();
   const isPdf = format === 'pdf';
 
   return (
@@ -26,10 +29,9 @@ export function SummaryPreview({ report, format }) {
             key={label}
             accessible
             className="grow basis-2/5 rounded-2xl border border-border p-3"
+            style={{ minWidth: MIN_FIGURE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
           >
-            <Text variant="heading" maxFontSizeMultiplier={1.4}>
-              {value}
-            </Text>
+            <Text variant="heading">{value}</Text>
             <Text variant="caption">{label}</Text>
           </View>
         ))}
