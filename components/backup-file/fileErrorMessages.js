@@ -21,7 +21,12 @@ const FILE_MESSAGES = {
   },
   truncated: {
     title: 'This backup is incomplete',
-    message: 'Part of the file is missing or damaged. Download it again, or try another copy.',
+    message: 'The end of the file is missing. Download it again, or try another copy.',
+  },
+  malformed: {
+    title: 'This backup has been altered',
+    message:
+      'Its text was changed after it was saved and is no longer valid JSON. Try the original file.',
   },
   newerVersion: {
     title: 'This backup needs a newer Morrow',
@@ -43,6 +48,11 @@ const RECORD_FAULTS = {
   missingParent: 'belongs to a diary or night that is not in the file',
 };
 
+const FORMAT_HINTS = {
+  date: 'Dates must look like 2027-01-31.',
+  datetime: 'Times must be in UTC and look like 2027-01-31T07:30:00.000Z.',
+};
+
 function describeDamage({ code, path }) {
   const [, recordType, index, field] = path;
   if (index === undefined) return `The file’s “${path.at(-1)}” is missing or not valid.`;
@@ -56,7 +66,7 @@ export function describeFileError(error) {
   return (
     FILE_MESSAGES[error.code] ?? {
       title: 'This backup is damaged',
-      message: `${describeDamage(error)} Try another copy of the file.`,
+      message: `${describeDamage(error)} ${FORMAT_HINTS[error.format] ?? 'Try another copy of the file.'}`,
     }
   );
 }

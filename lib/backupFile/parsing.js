@@ -12,27 +12,29 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 const SIGNATURE_SEARCH_LENGTH = 200;
+const TERMINATOR_PATTERN = /\]\s*\}\s*\}$/;
 
-/** Also true of a file that ends inside the signature. */
-function startsWithSignature(text) {
+/** The error code of a text that is not JSON. A file can end inside the signature. */
+function classifyInvalidJson(text) {
   const prefix = text.slice(0, SIGNATURE_SEARCH_LENGTH).replace(/\s/g, '');
-  return SIGNATURE.startsWith(prefix.slice(0, SIGNATURE.length));
+  const startsWithSignature = SIGNATURE.startsWith(prefix.slice(0, SIGNATURE.length));
+  if (startsWithSignature && !TERMINATOR_PATTERN.test(text)) return 'truncated';
+  return prefix.includes(SIGNATURE) ? 'malformed' : 'foreign';
 }
 
 function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const code = startsWithSignature(text) ? 'truncated' : 'foreign';
-    throw new BackupFileError(code, 'text is not valid JSON', { cause });
+    throw new BackupFileError(classifyInvalidJson(text), 'text is not valid JSON', { cause });
   }
 }
 
 function parseWithSchema(schema, content) {
   const { data, error } = schema.safeParse(content);
   if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new BackupFileError('invalidField', `${path.join('.')}: ${message}`, { path });
+  const [{ path, message, format }] = error.issues;
+  throw new BackupFileError('invalidField', `${path.join('.')}: ${message}`, { path, format });
 }
 
 /**
