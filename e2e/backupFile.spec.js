@@ -12,6 +12,7 @@ async function saveBackupFile(page) {
 const readRecords = async (path) => JSON.parse(await readFile(path, 'utf8')).records;
 
 test('restores two diaries, one of ten years, on a new phone', async ({ page, browser }) => {
+  test.slow();
   await openApp(page, '/more/settings?sample=ten-years&sample=child');
   const savedPath = await saveBackupFile(page);
 
@@ -22,8 +23,9 @@ test('restores two diaries, one of ten years, on a new phone', async ({ page, br
   await pressButton(newPage, /^Choose a backup file/);
   await (await fileChooser).setFiles(savedPath);
   await pressButton(newPage, 'Restore');
-  await pressButton(newPage, 'Done');
-  await expect(newPage.getByRole('heading', { name: /^Good morning/ })).toBeVisible();
+  await expect(newPage.getByRole('heading', { name: /^Good morning/ })).toBeVisible({
+    timeout: 30_000,
+  });
 
   await openApp(newPage, '/more/settings');
   expect(await readRecords(await saveBackupFile(newPage))).toEqual(await readRecords(savedPath));

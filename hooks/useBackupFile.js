@@ -39,6 +39,6 @@ export function useOpenBackupFile() {
   });
 }
 
-export function useRestoreDiaries() {
-  return useDiaryMutation(restoreDiaries);
+export function useRestoreDiaries(onSuccess) {
+  return useDiaryMutation(restoreDiaries, { onSuccess });
 }

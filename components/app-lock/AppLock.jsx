@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { LockOverlay } from './LockOverlay';
 import { FailureScreen } from '@/components/root/FailureScreen';
+import { AppLockContext } from '@/context/AppLockContext';
 import { useAppLock } from '@/hooks/useAppLock';
 import { useAppLockSetting } from '@/hooks/useAppLockSetting';
 
@@ -9,13 +10,13 @@ function LockableContent({ isEnabled, children }) {
   const lock = useAppLock(isEnabled);
 
   return (
-    <>
+    <AppLockContext value={lock}>
       {/* A collapsable view would reparent the native screens whenever aria-hidden changes. */}
       <View collapsable={false} aria-hidden={lock.isLocked} className="flex-1">
         {children}
       </View>
-      {lock.isCovered && <LockOverlay lock={lock} />}
-    </>
+      {lock.isCovered && <LockOverlay />}
+    </AppLockContext>
   );
 }
 

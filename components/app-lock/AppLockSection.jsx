@@ -31,7 +31,7 @@ export function AppLockSection() {
         <SwitchRow
           icon={Lock}
           title="Lock Morrow"
-          caption="Asks for your face, fingerprint or passcode on opening, and after a minute away."
+          caption="Face, fingerprint or passcode, on opening and after a minute away."
           value={isEnabled}
           onChange={changeSetting}
         />

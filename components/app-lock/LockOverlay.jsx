@@ -2,10 +2,11 @@ import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { LockBackdrop } from './LockBackdrop';
 import { UnlockPanel } from './UnlockPanel';
+import { useAppLockState } from '@/context/AppLockContext';
 
-/** @param {{ lock: ReturnType<typeof import('@/hooks/useAppLock').useAppLock> }} props */
-export function LockOverlay({ lock }) {
-  const lockScreen = <LockBackdrop>{lock.isLocked && <UnlockPanel lock={lock} />}</LockBackdrop>;
+export function LockOverlay() {
+  const { isLocked } = useAppLockState();
+  const lockScreen = <LockBackdrop>{isLocked && <UnlockPanel />}</LockBackdrop>;
 
   // react-native-screens keeps a window overlay above every sheet, even one presented later.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{lockScreen}</FullWindowOverlay>;
@@ -15,7 +16,7 @@ export function LockOverlay({ lock }) {
   return (
     <>
       <LockBackdrop />
-      {lock.isLocked && (
+      {isLocked && (
         <Modal
           transparent
           statusBarTranslucent

@@ -4,8 +4,11 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useAppLockState } from '@/context/AppLockContext';
 
-export function UnlockPanel({ lock }) {
+export function UnlockPanel() {
+  const lock = useAppLockState();
+
   useEffect(() => {
     Keyboard.dismiss();
     // A link can open a form that focuses its input under the lock.

@@ -9,7 +9,7 @@ import { formatCount, pluralize } from '@/lib/text';
 
 function Figure({ count, noun }) {
   return (
-    <View accessible aria-label={formatCount(count, noun)} className="grow">
+    <View accessible aria-label={formatCount(count, noun)} className="min-w-[28%] grow">
       <Text variant="figure">{count}</Text>
       <Text variant="caption">{pluralize(count, noun)}</Text>
     </View>

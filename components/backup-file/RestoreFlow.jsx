@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { PreviewStep } from './PreviewStep';
-import { RestoredStep } from './RestoredStep';
+import { getRestoredTitle, RestoredStep } from './RestoredStep';
 import { RestoreSheet } from './RestoreSheet';
 import { SamePersonQuestion } from '@/components/account/SamePersonQuestion';
 import { TransferMessage } from '@/components/account/TransferMessage';
 import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/ToastHost';
 import { useRestoreDiaries } from '@/hooks/useBackupFile';
 import { findOpenQuestion } from '@/lib/backupFile/diaries';
 
@@ -12,7 +13,10 @@ import { findOpenQuestion } from '@/lib/backupFile/diaries';
 export function RestoreFlow({ backup, onChooseFile }) {
   const { diaries, localProfiles } = backup;
   const [question, setQuestion] = useState(null);
-  const restore = useRestoreDiaries();
+  const restore = useRestoreDiaries(() => {
+    // A restore from Welcome opens Today at once, so a toast replaces the last step.
+    if (localProfiles.length === 0) showToast({ title: getRestoredTitle(diaries) });
+  });
 
   function askOrRestore(targetProfileIds) {
     const openQuestion = findOpenQuestion(diaries, localProfiles, targetProfileIds);

@@ -5,9 +5,12 @@ import { RestoreSheet } from './RestoreSheet';
 import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
 
+export function getRestoredTitle(diaries) {
+  return diaries.length === 1 ? 'Your diary is back' : 'Your diaries are back';
+}
+
 export function RestoredStep({ backup: { diaries }, storedCount }) {
   const [isComplete, setIsComplete] = useState(false);
-  const restoredTitle = diaries.length === 1 ? 'Your diary is back' : 'Your diaries are back';
 
   return (
     <RestoreSheet
@@ -17,7 +20,7 @@ export function RestoredStep({ backup: { diaries }, storedCount }) {
       <StepHeading
         icon={CircleCheck}
         tone="dry"
-        title={storedCount > 0 ? restoredTitle : 'Already up to date'}
+        title={storedCount > 0 ? getRestoredTitle(diaries) : 'Already up to date'}
         message={
           storedCount > 0
             ? 'Everything in the file is now on this phone.'

@@ -12,7 +12,7 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 const SIGNATURE_SEARCH_LENGTH = 200;
-const TERMINATOR_PATTERN = /\]\s*\}\s*\}$/;
+const TERMINATOR_PATTERN = /\][\s,]*\}[\s,]*\}$/;
 
 /** The error code of a text that is not JSON. A file can end inside the signature. */
 function classifyInvalidJson(text) {

@@ -64,12 +64,12 @@ describe('from Welcome', () => {
     expect((await app.database.read(listBackupRecords)).profile).toEqual([]);
   });
 
-  it.each(['Done', 'Close'])('opens Today on %s after a restore', async (buttonName) => {
+  it('opens Today after a restore, and confirms it', async () => {
     await chooseFile(await renderFromWelcome(), await createBackupText());
+
     await press('Restore');
 
-    await press(buttonName);
-
+    expect(screen.getByText('Your diary is back')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Good morning, Zoë' })).toBeOnTheScreen();
   });
 
@@ -159,6 +159,17 @@ describe('with a diary on the phone', () => {
     const { profile, nightRecord } = await app.database.read(listBackupRecords);
     expect(profile.map(({ nickname }) => nickname)).toEqual(expectedNicknames);
     expect(nightRecord).toHaveLength(3);
+  });
+
+  it('returns to Settings on Done', async () => {
+    const app = await renderApp({ url: '/more/settings' });
+    await press(/^Restore from a file/);
+    await chooseFile(app, await readBackupText(app.database));
+    await press('Restore');
+
+    await press('Done');
+
+    expect(screen).toHavePathname('/more/settings');
   });
 
   it('never joins two people of the file with one diary', async () => {
