@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openApp, pressButton } from './support/app';
+import { openApp, pickValue, pressButton } from './support/app';
 
 const LONG_NAME = 'Desmopressinacetate'.repeat(4).slice(0, 60);
 
@@ -35,4 +35,14 @@ test('scrolls the last card clear of the add button', async ({ page }) => {
       return y + height;
     })
     .toBeLessThan(addButtonBox.y);
+});
+
+test('scrolls a date error into view', async ({ page }) => {
+  await pressButton(page, 'Add medication');
+  await page.getByLabel('Name', { exact: true }).fill('Imipramine');
+  await pickValue(page, 'End date', '2027-01-03');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('The end date cannot be before')).toBeInViewport({ ratio: 1 });
 });

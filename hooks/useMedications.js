@@ -1,5 +1,6 @@
 import { useDiaryMutation } from './useDiaryMutation';
 import { useDiaryQuery } from './useDiaryQuery';
+import { useDiaryRange } from './useDiaryRange';
 import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import {
@@ -7,28 +8,20 @@ import {
   createMedication,
   deleteMedication,
   getMedicationSource,
-  listMedications,
   updateMedication,
 } from '@/db/medications';
-import { listNightRecords } from '@/db/nightRecords';
 import { getTonightDate } from '@/lib/nightDates';
 import { getTrailingRange } from '@/lib/nightRanges';
 
 /** The medication cards count this many nights, so a long history does not slow them down. */
 export const RECENT_NIGHT_COUNT = 90;
 
-export function useMedications() {
-  const { id } = useActiveProfile();
-  return useDiaryQuery(['medications', id], (connection) => listMedications(connection, id));
-}
-
-/** Holds one night more than `RECENT_NIGHT_COUNT`, since a range can end last night or tonight. */
-export function useRecentNightRecords() {
-  const { id } = useActiveProfile();
-  const range = getTrailingRange(getTonightDate(useNow()), RECENT_NIGHT_COUNT + 1);
-  return useDiaryQuery(['recentNightRecords', id, range], (connection) =>
-    listNightRecords(connection, id, range),
-  );
+/**
+ * Reads one night more than `RECENT_NIGHT_COUNT`, since a range can end last night or tonight. Key
+ * the caller by the profile's id, as for `useDiaryRange`.
+ */
+export function useMedicationOverview() {
+  return useDiaryRange(getTrailingRange(getTonightDate(useNow()), RECENT_NIGHT_COUNT + 1));
 }
 
 export function useMedicationSource(medicationId) {
@@ -38,19 +31,19 @@ export function useMedicationSource(medicationId) {
   );
 }
 
-export function useCreateMedication(onSuccess) {
-  return useDiaryMutation(createMedication, { onSuccess });
+export function useCreateMedication() {
+  return useDiaryMutation(createMedication);
 }
 
 /** Takes `{ id, ...changedFields }`. */
-export function useUpdateMedication(onSuccess) {
-  return useDiaryMutation(updateMedication, { onSuccess });
+export function useUpdateMedication() {
+  return useDiaryMutation(updateMedication);
 }
 
-export function useChangeDose(onSuccess) {
-  return useDiaryMutation(changeDose, { onSuccess });
+export function useChangeDose() {
+  return useDiaryMutation(changeDose);
 }
 
-export function useDeleteMedication(onSuccess) {
-  return useDiaryMutation(deleteMedication, { onSuccess });
+export function useDeleteMedication() {
+  return useDiaryMutation(deleteMedication);
 }

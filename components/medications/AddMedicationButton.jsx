@@ -9,7 +9,7 @@ export function AddMedicationButton() {
       icon={Plus}
       label="Add medication"
       color="primaryForeground"
-      className="absolute bottom-4 right-4 size-14 bg-primary shadow-md shadow-scrim"
+      className="absolute bottom-4 right-4 size-14 bg-primary shadow-sm shadow-scrim"
       onPress={() => openMedicationForm()}
     />
   );

@@ -14,11 +14,7 @@ export function AdherenceSummary({ adherence, status, isTruncated }) {
 
   if (!adherence?.nightCount) {
     if (status !== 'active') return null;
-    return (
-      <Text variant="caption">
-        No recorded nights{rangeSuffix || ' yet'}. It is on the list at each check-in.
-      </Text>
-    );
+    return <Text variant="caption">No recorded nights{rangeSuffix || ' yet'}</Text>;
   }
 
   const { takenCount, nightCount, unansweredCount, percent } = adherence;
@@ -36,7 +32,7 @@ export function AdherenceSummary({ adherence, status, isTruncated }) {
           </Text>
           {unansweredCount > 0 && (
             <Text variant="caption">
-              No answer for {formatCount(unansweredCount, 'night')} recorded before it was added
+              Includes {formatCount(unansweredCount, 'night')} recorded before it was added
             </Text>
           )}
         </View>

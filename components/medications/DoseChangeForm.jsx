@@ -9,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/ToastHost';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useChangeDose } from '@/hooks/useMedications';
@@ -22,7 +21,7 @@ function NewDoseSheet({ source, limits }) {
   const tonightDate = getTonightDate(useNow());
   const { formatDate } = useDateFormats();
   const formatDay = (date) => formatDate(date, 'dateShort');
-  const doseChange = useChangeDose(() => showToast({ title: 'Dose changed' }));
+  const doseChange = useChangeDose();
   const form = useForm({
     resolver: zodResolver(createDoseChangeFormSchema(source, formatDay)),
     defaultValues: { doseText: '', fromDate: clampDate(tonightDate, limits) },

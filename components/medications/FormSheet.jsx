@@ -1,29 +1,30 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+
+const TEXT_FIELD_NAMES = ['name', 'doseText'];
+const DATE_FIELD_NAMES = ['startDate', 'endDate', 'fromDate'];
 
 /**
  * A Sheet whose button validates `form` and submits its values, with `fixedValues`, to `mutation`.
  *
  * @param {{ form: import('react-hook-form').UseFormReturn, fixedValues: object }} props
  */
-export function FormSheet({ title, submitLabel = 'Save', form, mutation, fixedValues, children }) {
-  const { isDirty } = useFormState({ control: form.control });
+export function FormSheet({ title, form, mutation, fixedValues, children }) {
+  const { control, getFieldState, handleSubmit } = form;
+  const { isDirty, submitCount } = useFormState({ control });
   const scrollRef = useRef(null);
+  const submitForm = handleSubmit((values) => mutation.submit({ ...values, ...fixedValues }));
 
-  /** A text input with an error takes the focus by itself. The date rows, which come last, cannot. */
-  function revealErrors(errors) {
-    if (!errors.name && !errors.doseText) scrollRef.current.scrollToEnd();
-  }
-
-  function submitForm() {
-    return form.handleSubmit(
-      (values) => mutation.submit({ ...values, ...fixedValues }),
-      revealErrors,
-    )();
-  }
+  // A text input with an error takes the focus by itself. The date rows, which come last, cannot.
+  useEffect(() => {
+    const isInvalid = (name) => getFieldState(name).invalid;
+    if (DATE_FIELD_NAMES.some(isInvalid) && !TEXT_FIELD_NAMES.some(isInvalid)) {
+      scrollRef.current.scrollToEnd();
+    }
+  }, [submitCount, getFieldState]);
 
   return (
     <Sheet
@@ -35,9 +36,9 @@ export function FormSheet({ title, submitLabel = 'Save', form, mutation, fixedVa
         <>
           {mutation.isError && <SaveErrorNotice />}
           <Button
-            label={submitLabel}
+            label="Save"
             isBusy={mutation.isPending || mutation.isSuccess}
-            onPress={submitForm}
+            onPress={() => submitForm()}
           />
         </>
       }

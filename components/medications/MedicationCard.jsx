@@ -7,13 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/ToastHost';
 import { useDeleteMedication } from '@/hooks/useMedications';
 
 /** `children` go between the medication's details and its safety notice. */
 export function MedicationCard({ medication, status, children }) {
   const [openDialog, setOpenDialog] = useState(null);
-  const deletion = useDeleteMedication(() => showToast({ title: 'Medication deleted' }));
+  const deletion = useDeleteMedication();
   const { id, name, doseText } = medication;
   const closeDialog = () => setOpenDialog(null);
 

@@ -16,7 +16,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/ToastHost';
 import { TIME_OF_DAY_LABELS } from '@/constants/nightLabels';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
@@ -47,8 +46,8 @@ export function MedicationForm({ source }) {
   const { profileId, medication, doseRange } = source;
   const tonightDate = getTonightDate(useNow());
   const { formatDate } = useDateFormats();
-  const creation = useCreateMedication(() => showToast({ title: 'Medication added' }));
-  const update = useUpdateMedication(() => showToast({ title: 'Medication saved' }));
+  const creation = useCreateMedication();
+  const update = useUpdateMedication();
   const form = useForm({
     resolver: zodResolver(
       createMedicationFormSchema(source, (date) => formatDate(date, 'dateShort')),

@@ -6,7 +6,6 @@ import { MedicineNotice } from './MedicineNotice';
 import { NightField } from './NightField';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/ToastHost';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useUpdateMedication } from '@/hooks/useMedications';
@@ -19,7 +18,7 @@ import { createStopFormSchema } from '@/schemas/medicationForms';
 export function StopMedicationForm({ source: { medication, doseRange } }) {
   const lastNightDate = getLastNightDate(useNow());
   const { formatDate } = useDateFormats();
-  const update = useUpdateMedication(() => showToast({ title: 'End date saved' }));
+  const update = useUpdateMedication();
   const limits = { min: medication.startDate, max: medication.endDate };
   const latestDate = getLaterDate(lastNightDate, doseRange?.to ?? lastNightDate);
   const form = useForm({

@@ -43,7 +43,7 @@ it('shows no percentage without a recorded night', async () => {
 it('counts the nights that have no dose row', async () => {
   await renderApp({ url, diaries: buildMedicatedDiaries('2027-01-07', '??TT') });
 
-  expect(screen.getByText(/^No answer for 2 nights/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Includes 2 nights/)).toBeOnTheScreen();
 });
 
 it('counts the latest 90 nights of a longer history', async () => {

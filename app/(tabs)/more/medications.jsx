@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useMedications, useRecentNightRecords } from '@/hooks/useMedications';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { useMedicationOverview } from '@/hooks/useMedications';
 
 function EmptyState() {
   return (
@@ -21,15 +22,14 @@ function EmptyState() {
   );
 }
 
-export default function MedicationsScreen() {
-  const medicationsQuery = useMedications();
-  const nightRecordsQuery = useRecentNightRecords();
-  const hasMedications = medicationsQuery.data?.length > 0;
+function MedicationsView() {
+  const overviewQuery = useMedicationOverview();
+  const hasMedications = overviewQuery.data?.medications.length > 0;
 
   return (
     <StackScreen title="Medications" footer={hasMedications && <AddMedicationButton />}>
-      <QueryState queries={[medicationsQuery, nightRecordsQuery]}>
-        {(medications, nightRecords) =>
+      <QueryState queries={[overviewQuery]}>
+        {({ medications, nightRecords }) =>
           hasMedications ? (
             <MedicationSections medications={medications} nightRecords={nightRecords} />
           ) : (
@@ -39,4 +39,8 @@ export default function MedicationsScreen() {
       </QueryState>
     </StackScreen>
   );
+}
+
+export default function MedicationsScreen() {
+  return <MedicationsView key={useActiveProfile().id} />;
 }
