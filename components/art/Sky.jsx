@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useColorSchemeName, useThemeColors } from '@/hooks/useThemeColors';
@@ -38,18 +39,19 @@ function MoonAndStars({ colors }) {
 /** Fills its parent with the sky and hills, anchored at the bottom so that a taller parent adds sky. */
 export function Sky() {
   const colors = useThemeColors();
+  const gradientId = useId();
   const isDark = useColorSchemeName() === 'dark';
 
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%" viewBox="0 0 390 310" preserveAspectRatio="xMidYMax slice">
         <Defs>
-          <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.36" stopColor={colors.skyTop} />
             <Stop offset="0.78" stopColor={colors.skyBottom} />
           </LinearGradient>
         </Defs>
-        <Rect width={390} height={310} fill="url(#sky)" />
+        <Rect width={390} height={310} fill={`url(#${gradientId})`} />
         {isDark ? <MoonAndStars colors={colors} /> : <Sun colors={colors} />}
         <Path d="M0 226C50 204 110 206 170 224S310 250 390 220V310H0z" fill={colors.hillFar} />
         <Path d="M0 260C70 238 130 254 200 246S330 236 390 250V310H0z" fill={colors.hillNear} />

@@ -2,6 +2,7 @@ import { PortalHost } from '@rn-primitives/portal';
 import { Stack } from 'expo-router';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { useSharedFileCleanup } from '@/hooks/useSharedFileCleanup';
 import { useSplashDismissal } from '@/hooks/useSplashDismissal';
 
 const FULL_SCREEN = { presentation: 'card', animation: 'fade' };
@@ -15,6 +16,7 @@ function SplashDismissal() {
 /** Every route is a sheet, except the tabs and Setup. */
 export function RootStack() {
   const hasProfile = useActiveProfile() !== null;
+  useSharedFileCleanup();
 
   return (
     <>
@@ -22,6 +24,11 @@ export function RootStack() {
         <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(tabs)" options={FULL_SCREEN} />
           <Stack.Screen name="check-in" />
+          <Stack.Screen name="edit-profile" />
+          <Stack.Screen name="add-diary" />
+          <Stack.Screen name="medication" />
+          <Stack.Screen name="change-dose" />
+          <Stack.Screen name="stop-medication" />
         </Stack.Protected>
         <Stack.Protected guard={!hasProfile}>
           <Stack.Screen name="setup" options={FULL_SCREEN} />

@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { RangeStats } from './RangeStats';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -37,7 +40,18 @@ export function StatsView() {
   const outcomesQuery = useNightOutcomes();
 
   return (
-    <TabScreen title="Stats">
+    <TabScreen
+      title="Stats"
+      action={
+        <IconButton
+          icon={FileText}
+          label="Export"
+          color="primary"
+          className="-my-1 -mr-1 bg-card"
+          onPress={() => router.navigate('/more/export', { withAnchor: true })}
+        />
+      }
+    >
       <SegmentedControl
         label="Range"
         options={RANGE_OPTIONS}

@@ -6,6 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { twMerge } from 'tailwind-merge';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+import { useAppLockState } from '@/context/AppLockContext';
 
 // On iOS a sheet is a view controller above the portal host; only a window overlay covers it.
 const TopLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
@@ -22,6 +23,7 @@ const PLACEMENTS = {
  * @param {{ title: string, message?: string, placement?: keyof typeof PLACEMENTS }} props
  */
 export function Dialog({ title, message, placement = 'center', onClose, children }) {
+  const { isLocked } = useAppLockState();
   const insets = useSafeAreaInsets();
   const { overlay, content } = PLACEMENTS[placement];
   const isAtBottom = placement === 'bottom';
@@ -29,6 +31,9 @@ export function Dialog({ title, message, placement = 'center', onClose, children
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // On iOS, a dialog that mounts after the lock overlay would lie above it.
+  if (isLocked) return null;
 
   return (
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">

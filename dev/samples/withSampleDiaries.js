@@ -45,8 +45,9 @@ export function withSampleDiaries(sqlite, sampleNames) {
       const database = await prepareDatabase(connection);
       if ((await database.read(listProfiles)).length > 0) return connection;
 
-      const now = new Date();
-      for (const sampleName of sampleNames) {
+      for (const [index, sampleName] of sampleNames.entries()) {
+        // Diaries are listed by createdAt, so each sample gets a later one.
+        const now = new Date(Date.now() + index);
         await seedDiary(database, generateSample(sampleName, now), now);
       }
       return connection;
