@@ -30,7 +30,13 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

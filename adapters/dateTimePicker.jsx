@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { localization } from './localization';
 import colors from '@/constants/colors.json';
 import { formatPlainDate } from '@/lib/plainDates';
+import { localization } from './localization';
 
 /**
  * @typedef {object} PickerProps

@@ -1,6 +1,6 @@
 import { createContext, use, useState } from 'react';
-import { useAdapters } from './AdaptersContext';
 import { createDateFormats } from '@/lib/dateFormats';
+import { useAdapters } from './AdaptersContext';
 
 const LocaleContext = createContext(null);
 

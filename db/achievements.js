@@ -1,7 +1,7 @@
+import { findNewlyEarnedDefinitions } from '@/lib/achievements';
 import { createRecordId, saveRecords } from './localEdits';
 import { listNightOutcomes } from './nightRecords';
 import { selectRecords } from './recordTables';
-import { findNewlyEarnedDefinitions } from '@/lib/achievements';
 
 export function listAchievements(connection, profileId) {
   return selectRecords(connection, 'achievement', 'WHERE profileId = ? AND deleted = 0', [

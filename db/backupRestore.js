@@ -4,11 +4,11 @@
  * @typedef {Record<string, string | null>} TargetProfileIds From the id of a profile in the file
  *   to that of the same person on this phone, or to `null` for someone else.
  */
+import { reassignRecords } from '@/lib/reassignRecords';
 import { saveRecords } from './localEdits';
 import { listProfiles, updateProfile } from './profiles';
 import { mergeUnsyncedRecords, reconcileDiaries } from './recordMerges';
 import { getRecordsById } from './recordTables';
-import { reassignRecords } from '@/lib/reassignRecords';
 
 const listIds = (records) => records.map(({ id }) => id);
 

@@ -1,11 +1,11 @@
 /** A check-in spans a night, its doses, its draft and its badges; call these inside one `write`. */
+import { getDoseId, getNightRecordId } from '@/lib/recordIds';
 import { unlockAchievements } from './achievements';
 import { deleteRecords, saveRecords } from './localEdits';
 import { listDoses } from './medicationDoses';
 import { listMedications } from './medications';
 import { deleteNightDraft, getNightDraft } from './nightDrafts';
 import { getNightRecord } from './nightRecords';
-import { getDoseId, getNightRecordId } from '@/lib/recordIds';
 
 /**
  * Everything that a check-in of `nightDate` starts from.

@@ -1,9 +1,9 @@
 /** Saves and deletions made on this phone: validated, timestamped and marked for upload. */
 import { v4 as createRandomUuid } from 'uuid';
-import { getRecordsById, putRecords } from './recordTables';
-import { getSetting } from './settings';
 import { toTombstone } from '@/lib/tombstones';
 import { RECORD_SCHEMAS } from '@/schemas/records';
+import { getRecordsById, putRecords } from './recordTables';
+import { getSetting } from './settings';
 
 /** Hermes has no `crypto`, so the random bytes come from SQLite. */
 export async function createRecordId(connection) {

@@ -1,7 +1,7 @@
-import { createRecordId, deleteRecords, saveRecords } from './localEdits';
-import { selectRecords } from './recordTables';
 import { clampDate, getDoseChangeLimits } from '@/lib/medicationPeriods';
 import { shiftPlainDate } from '@/lib/plainDates';
+import { createRecordId, deleteRecords, saveRecords } from './localEdits';
+import { selectRecords } from './recordTables';
 
 export function listMedications(connection, profileId) {
   return selectRecords(

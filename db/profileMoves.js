@@ -1,16 +1,8 @@
-import { setActiveProfile, updateProfile } from './profiles';
+import { reassignRecords } from '@/lib/reassignRecords';
+import { DIARY_CONDITIONS, setActiveProfile, updateProfile } from './profiles';
 import { mergeUnsyncedRecords } from './recordMerges';
 import { getRecordsById, RECORD_TABLES, selectRecords } from './recordTables';
 import { getSetting } from './settings';
-import { reassignRecords } from '@/lib/reassignRecords';
-
-/** Selects each type's rows of one profile. Doses come first: they are found through their nights. */
-const DIARY_CONDITIONS = {
-  medicationDose: 'nightRecordId IN (SELECT id FROM nightRecords WHERE profileId = ?)',
-  nightRecord: 'profileId = ?',
-  medication: 'profileId = ?',
-  achievement: 'profileId = ?',
-};
 
 /** Removes every row of a diary, leaving no tombstone, and resolves to its undeleted records. */
 async function extractDiary(connection, profileId) {

@@ -1,7 +1,7 @@
+import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
 import { createRecordId, deleteRecords, saveRecords } from './localEdits';
 import { selectRecords } from './recordTables';
 import { getSetting, setSetting } from './settings';
-import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
 
 /** Selects each type's rows of one profile. Doses come first: they are found through their nights. */
 export const DIARY_CONDITIONS = {

@@ -1,7 +1,7 @@
+import { getReminderRange, getReminderTarget } from '@/lib/reminders';
 import { getProfileSelection, listProfiles, setActiveProfile } from './profiles';
 import { listRecordedNights } from './recordedNights';
 import { getSetting, setSetting } from './settings';
-import { getReminderRange, getReminderTarget } from '@/lib/reminders';
 
 /** The argument of `buildReminderSchedule`. */
 export async function getReminderInputs(connection, now) {

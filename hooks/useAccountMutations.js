@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { DIARY_QUERY_KEY } from './useDiaryQuery';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSyncServices } from '@/context/SyncContext';
 import { getLinkQuestions, linkAccount } from '@/sync/accountLinking';
 import { deleteBackup, erasePhone } from '@/sync/dataDeletion';
 import { revokeToken, signOut } from '@/sync/session';
+import { DIARY_QUERY_KEY } from './useDiaryQuery';
 
 /** Offline, it fails with a message instead of pausing. `task` receives the services first. */
 function useAccountMutation(task, callbacks) {

@@ -1,6 +1,6 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listAchievements } from '@/db/achievements';
+import { useDiaryQuery } from './useDiaryQuery';
 
 export function useAchievements() {
   const { id } = useActiveProfile();

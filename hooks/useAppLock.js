@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { useAuthentication } from './useAppLockSetting';
 import { useAdapters } from '@/context/AdaptersContext';
 import { hasLockTimeoutElapsed } from '@/lib/appLock';
+import { useAuthentication } from './useAppLockSetting';
 
 const readClocks = () => ({ wallTime: Date.now(), monotonicTime: performance.now() });
 

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useDiaryMutation } from './useDiaryMutation';
-import { LOCAL_QUERY_OPTIONS, useDiaryQuery } from './useDiaryQuery';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useNow } from '@/context/ClockContext';
 import { isAppLockEnabled, setAppLockEnabled } from '@/db/appLock';
+import { useDiaryMutation } from './useDiaryMutation';
+import { LOCAL_QUERY_OPTIONS, useDiaryQuery } from './useDiaryQuery';
 
 export function useAppLockSetting() {
   return useDiaryQuery(['isAppLockEnabled'], isAppLockEnabled);

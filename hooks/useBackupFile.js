@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDiaryMutation } from './useDiaryMutation';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { listBackupRecords } from '@/db/backupRecords';
@@ -7,6 +6,7 @@ import { matchDiaries, restoreDiaries } from '@/db/backupRestore';
 import { groupByDiary } from '@/lib/backupFile/diaries';
 import { readBackupFile } from '@/lib/backupFile/parsing';
 import { buildBackupFile } from '@/lib/backupFile/serialization';
+import { useDiaryMutation } from './useDiaryMutation';
 
 const MUTATION_OPTIONS = { networkMode: 'always', gcTime: 0 };
 

@@ -1,8 +1,8 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { getAllowedBaseUrl } from '@/api/baseUrl';
 import { useAdapters } from '@/context/AdaptersContext';
 import { getBackupStatus } from '@/db/account';
 import { countNightRecords } from '@/db/syncStates';
+import { useDiaryQuery } from './useDiaryQuery';
 
 export const BACKUP_STATUS_KEY = ['backupStatus'];
 

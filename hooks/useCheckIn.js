@@ -1,8 +1,8 @@
-import { useDiaryMutation } from './useDiaryMutation';
-import { useDiaryQuery } from './useDiaryQuery';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { clearCheckIn, getCheckInSource, saveCheckIn } from '@/db/checkIns';
 import { saveNightDraft } from '@/db/nightDrafts';
+import { useDiaryMutation } from './useDiaryMutation';
+import { useDiaryQuery } from './useDiaryQuery';
 
 export function useCheckInSource(nightDate, options) {
   const { id } = useActiveProfile();

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { DIARY_QUERY_KEY } from './useDiaryQuery';
 import { useDatabase } from '@/context/DatabaseContext';
+import { DIARY_QUERY_KEY } from './useDiaryQuery';
 
 /**
  * Runs `write` in a transaction and succeeds once the screens hold the new data. The result has

@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useDiaryQuery } from './useDiaryQuery';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listMedications } from '@/db/medications';
 import { listNightSummaries } from '@/db/nightSummaries';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /**
  * Reads `{ range, nightRecords, medications }` for a tab. While a new range loads, the data of the

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useDiaryQuery } from './useDiaryQuery';
 import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listMedications } from '@/db/medications';
 import { listNightRecords } from '@/db/nightRecords';
 import { getRangeEndDate, getTonightDate } from '@/lib/nightDates';
 import { getExportRange } from '@/lib/report/exportRange';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /**
  * The active profile's `Diary` for a range, with `isCapped`. It reads only while its screen is in

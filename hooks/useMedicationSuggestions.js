@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
 import { useAdapters } from '@/context/AdaptersContext';
+import { LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
 
 export function useMedicationSuggestions(query) {
   const { medicationSuggestions } = useAdapters();

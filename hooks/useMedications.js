@@ -1,6 +1,3 @@
-import { useDiaryMutation } from './useDiaryMutation';
-import { useDiaryQuery } from './useDiaryQuery';
-import { useDiaryRange } from './useDiaryRange';
 import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import {
@@ -12,6 +9,9 @@ import {
 } from '@/db/medications';
 import { getTonightDate } from '@/lib/nightDates';
 import { getTrailingRange } from '@/lib/nightRanges';
+import { useDiaryMutation } from './useDiaryMutation';
+import { useDiaryQuery } from './useDiaryQuery';
+import { useDiaryRange } from './useDiaryRange';
 
 /** The medication cards count this many nights, so a long history does not slow them down. */
 export const RECENT_NIGHT_COUNT = 90;

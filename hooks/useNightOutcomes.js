@@ -1,6 +1,6 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listNightOutcomes } from '@/db/nightRecords';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /** The `nightDate` and `outcome` of every recorded night of the active profile, oldest first. */
 export function useNightOutcomes() {

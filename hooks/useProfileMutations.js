@@ -1,5 +1,5 @@
-import { useDiaryMutation } from './useDiaryMutation';
 import { createProfile, removeDiary, setActiveProfile, updateProfile } from '@/db/profiles';
+import { useDiaryMutation } from './useDiaryMutation';
 
 export function useCreateProfile() {
   return useDiaryMutation(createProfile);

@@ -1,5 +1,5 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { getProfileSelection } from '@/db/profiles';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /** Feeds ProfilesContext, which is what screens read. */
 export function useProfileSelection() {

@@ -1,7 +1,7 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { useNow } from '@/context/ClockContext';
 import { listRecordedNights } from '@/db/recordedNights';
 import { getReminderRange } from '@/lib/reminders';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /** The recorded nights of every diary, from last night on. */
 export function useRecentNights() {

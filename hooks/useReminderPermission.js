@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDiaryMutation } from './useDiaryMutation';
-import { useDiaryQuery } from './useDiaryQuery';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useReminderStatus } from '@/context/RemindersContext';
 import { getPermissionAnswer, setPermissionAnswer } from '@/db/reminders';
+import { useDiaryMutation } from './useDiaryMutation';
+import { useDiaryQuery } from './useDiaryQuery';
 
 /**
  * `permission` is `granted`, `denied` or `undetermined`, or `null` while it is unknown.

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { createReminderReconciler } from './createReminderReconciler';
-import { useRecentNights } from './useRecentNights';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useNow } from '@/context/ClockContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { useProfiles } from '@/context/ProfilesContext';
+import { createReminderReconciler } from './createReminderReconciler';
+import { useRecentNights } from './useRecentNights';
 
 /** Keeps the scheduled reminders current, and returns the value of RemindersContext. */
 export function useReminderReconciliation() {

@@ -3,9 +3,9 @@ import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
 import { useAdapters } from '@/context/AdaptersContext';
 import { prepareDatabase } from '@/db/database';
+import { LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
 
 /** Also true when the fonts failed to load: the system font keeps the diary usable. */
 export function useAreFontsSettled() {

@@ -1,15 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { BACKUP_STATUS_KEY, useBackupStatus, useServerUrl } from './useBackupStatus';
-import { DIARY_QUERY_KEY, LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
-import { useIsOnline } from './useIsOnline';
 import { createApi } from '@/api/client';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { useSyncServices } from '@/context/SyncContext';
 import { deleteOrphanedToken } from '@/sync/session';
 import { createSyncRunner } from '@/sync/syncLoop';
+import { BACKUP_STATUS_KEY, useBackupStatus, useServerUrl } from './useBackupStatus';
+import { DIARY_QUERY_KEY, LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
+import { useIsOnline } from './useIsOnline';
 
 const SYNC_QUERY_KEY = ['sync'];
 const MAX_RETRY_COUNT = 2;

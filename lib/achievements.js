@@ -1,10 +1,10 @@
+import { ACHIEVEMENT_DEFINITIONS } from '@/constants/achievements';
 import {
   getCurrentCheckInStreak,
   getCurrentDryStreak,
   getLongestCheckInStreak,
   getLongestDryStreak,
 } from './streaks';
-import { ACHIEVEMENT_DEFINITIONS } from '@/constants/achievements';
 
 /**
  * @typedef {import('@/constants/achievements').AchievementDefinition & {

@@ -1,8 +1,8 @@
 /** `formatDay` turns a plain date into the text of an error message. */
 import * as z from 'zod';
+import { findOverlappingPeriod } from '@/lib/medicationPeriods';
 import { plainDateSchema } from './fields';
 import { medicationSchema } from './medication';
-import { findOverlappingPeriod } from '@/lib/medicationPeriods';
 
 const END_BEFORE_START_MESSAGE = 'The end date cannot be before the start date';
 

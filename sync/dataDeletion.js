@@ -1,6 +1,6 @@
-import { expireSession, getSession } from './session';
 import { getBackupStatus } from '@/db/account';
 import { eraseDatabase } from '@/db/erasure';
+import { expireSession, getSession } from './session';
 
 export class SignInRequiredError extends Error {
   constructor(options) {

@@ -1,8 +1,8 @@
-import { expireSession, getSession } from './session';
 import { getSessionId } from '@/db/account';
 import { mergeRemoteRecords, reconcileDiaries } from '@/db/recordMerges';
 import { getSetting, setSetting } from '@/db/settings';
 import { listPendingChanges } from '@/db/syncStates';
+import { expireSession, getSession } from './session';
 
 const BATCH_SIZE = 200;
 // Ten years of one diary take about 60 requests; the server allows 600 a minute.

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { buildNightRecords } from './builders';
 import { fromDayNumber, shiftPlainDate } from '@/lib/plainDates';
+import { buildNightRecords } from './builders';
 
 /** Records with gaps, and a range that may start or end outside them or hold no night. */
 export const historyAndRangeArbitrary = fc

@@ -1,12 +1,12 @@
-import { buildDose, buildNightRecords, buildProfileFields } from './builders';
-import { DESMOPRESSIN } from './diaries';
-import { createTestDatabase } from './testDatabase';
 import { listBackupRecords } from '@/db/backupRecords';
 import { matchDiaries, restoreDiaries } from '@/db/backupRestore';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { groupByDiary } from '@/lib/backupFile/diaries';
 import { parseBackupText } from '@/lib/backupFile/parsing';
 import { buildBackupFile } from '@/lib/backupFile/serialization';
+import { buildDose, buildNightRecords, buildProfileFields } from './builders';
+import { DESMOPRESSIN } from './diaries';
+import { createTestDatabase } from './testDatabase';
 
 export const SAVED_AT = new Date('2027-01-09T12:00:00.000Z');
 

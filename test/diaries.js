@@ -1,5 +1,5 @@
-import { buildMedicationFields, buildNightRecords } from './builders';
 import { getNightRecord } from '@/db/nightRecords';
+import { buildMedicationFields, buildNightRecords } from './builders';
 
 export const DESMOPRESSIN = buildMedicationFields({ id: '5f0c2f0e-6a53-4c0b-9d55-0d6c1b6f7a01' });
 

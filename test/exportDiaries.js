@@ -1,6 +1,6 @@
+import { shiftPlainDate } from '@/lib/plainDates';
 import { buildDose, buildNightRecords, buildProfileFields } from './builders';
 import { DESMOPRESSIN } from './diaries';
-import { shiftPlainDate } from '@/lib/plainDates';
 
 /** A `Diary` whose range is the nights of `pattern` from 2027-01-01. */
 export function buildExportDiary(pattern, { profile, medications = [], getFields } = {}) {

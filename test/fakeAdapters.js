@@ -1,3 +1,4 @@
+import { medicationSuggestions } from '@/adapters/medicationSuggestions';
 import { EN_GB } from './builders';
 import { createFakeAuthentication } from './fakes/authentication';
 import { createFakeDateTimePicker } from './fakes/dateTimePicker';
@@ -6,7 +7,6 @@ import { createFakeNetwork } from './fakes/network';
 import { createFakeNotifications } from './fakes/notifications';
 import { createFakeSecureStore } from './fakes/secureStore';
 import { openSqliteConnection } from './sqliteConnection';
-import { medicationSuggestions } from '@/adapters/medicationSuggestions';
 
 const createAsyncMock = () => jest.fn(async () => {});
 

@@ -1,8 +1,8 @@
+import { listMedications } from '@/db/medications';
+import { shiftPlainDate } from '@/lib/plainDates';
 import { buildDose, buildNightRecord } from './builders';
 import { DESMOPRESSIN } from './diaries';
 import { enterText, press } from './renderApp';
-import { listMedications } from '@/db/medications';
-import { shiftPlainDate } from '@/lib/plainDates';
 
 /**
  * The `diaries` option of `renderApp` for one diary with DESMOPRESSIN.

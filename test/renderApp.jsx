@@ -1,11 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { buildProfileFields } from './builders';
-import { createFakeAdapters } from './fakeAdapters';
 import { AdaptersContext } from '@/context/AdaptersContext';
 import { prepareDatabase } from '@/db/database';
 import { seedDiary } from '@/dev/samples/seedDiary';
+import { buildProfileFields } from './builders';
+import { createFakeAdapters } from './fakeAdapters';
 
 const SETTLE_ROUND_COUNT = 10;
 

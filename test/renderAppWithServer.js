@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { seedDiary } from '@/dev/samples/seedDiary';
 import { buildProfileFields } from './builders';
 import { createFakeAdapters } from './fakeAdapters';
 import { enterText, press, renderApp, waitUntilSettled } from './renderApp';
 import { createTestDevice, EMAIL } from './testDevice';
-import { seedDiary } from '@/dev/samples/seedDiary';
 
 const RETRY_PERIOD_MS = 3000;
 

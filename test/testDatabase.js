@@ -1,5 +1,5 @@
-import { openSqliteConnection } from './sqliteConnection';
 import { prepareDatabase } from '@/db/database';
+import { openSqliteConnection } from './sqliteConnection';
 
 export function createTestDatabase() {
   return prepareDatabase(openSqliteConnection());

@@ -1,6 +1,3 @@
-import { buildNightRecord, buildProfileFields } from './builders';
-import { createFakeSecureStore } from './fakes/secureStore';
-import { createTestDatabase } from './testDatabase';
 import { createApi } from '@/api/client';
 import { getBackupStatus } from '@/db/account';
 import { saveCheckIn } from '@/db/checkIns';
@@ -8,6 +5,9 @@ import { createProfile } from '@/db/profiles';
 import { selectRecords } from '@/db/recordTables';
 import { linkAccount } from '@/sync/accountLinking';
 import { createSyncRunner } from '@/sync/syncLoop';
+import { buildNightRecord, buildProfileFields } from './builders';
+import { createFakeSecureStore } from './fakes/secureStore';
+import { createTestDatabase } from './testDatabase';
 
 export const EMAIL = 'sam@example.com';
 

@@ -1,8 +1,8 @@
-import { createApi } from '../client';
 import { buildProfileFields } from '@/test/builders';
 import { startFakeServer } from '@/test/fakeServer';
 import { startRealServer } from '@/test/realServer';
 import { createTestDevice } from '@/test/testDevice';
+import { createApi } from '../client';
 
 const TIMESTAMP = '2027-01-11T07:00:00.000Z';
 

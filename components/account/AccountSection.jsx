@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { SignedInRows } from './SignedInRows';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useBackupStatus, useServerUrl } from '@/hooks/useBackupStatus';
+import { SignedInRows } from './SignedInRows';
 
 const UNAVAILABLE_ROW = {
   icon: CloudOff,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { StepHeading } from './StepHeading';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { StepHeading } from './StepHeading';
 
 function RadioMark({ isSelected }) {
   return (

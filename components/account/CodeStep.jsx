@@ -3,15 +3,15 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { AccountSheet } from './AccountSheet';
-import { CODE_LIFETIME_MINUTES, describeRequestError, describeVerifyError } from './signInMessages';
-import { StepHeading } from './StepHeading';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useRequestCode, useVerifyCode } from '@/hooks/useAccountMutations';
 import { codeFormSchema } from '@/schemas/accountForms';
+import { AccountSheet } from './AccountSheet';
+import { CODE_LIFETIME_MINUTES, describeRequestError, describeVerifyError } from './signInMessages';
+import { StepHeading } from './StepHeading';
 
 /** @param {{ sentCode: { email: string, sentTime: number } }} props */
 export function CodeStep({ sentCode: { email, sentTime }, onCodeSent, onVerified, onChangeEmail }) {

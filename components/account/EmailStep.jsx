@@ -4,9 +4,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useForm } from 'react-hook-form';
-import { AccountSheet } from './AccountSheet';
-import { describeRequestError } from './signInMessages';
-import { StepHeading } from './StepHeading';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -16,6 +13,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useRequestCode } from '@/hooks/useAccountMutations';
 import { emailFormSchema } from '@/schemas/accountForms';
+import { AccountSheet } from './AccountSheet';
+import { describeRequestError } from './signInMessages';
+import { StepHeading } from './StepHeading';
 
 export function EmailStep({ initialEmail, onCodeSent }) {
   const codeRequest = useRequestCode(onCodeSent);

@@ -3,8 +3,6 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AccountSheet } from './AccountSheet';
-import { TransferMessage } from './TransferMessage';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useActiveProfile } from '@/context/ProfilesContext';
@@ -13,6 +11,8 @@ import { useNightCount } from '@/hooks/useBackupStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncQuery } from '@/hooks/useSync';
 import { formatCount } from '@/lib/text';
+import { AccountSheet } from './AccountSheet';
+import { TransferMessage } from './TransferMessage';
 
 /** The tabs are not in a stack that began at Setup, so they replace what is left of it. */
 function openToday() {

@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useLinkAccount, useRevokeToken } from '@/hooks/useAccountMutations';
 import { AccountSheet } from './AccountSheet';
 import { AccountSwitchQuestion } from './AccountSwitchQuestion';
 import { SamePersonQuestion } from './SamePersonQuestion';
 import { TransferMessage } from './TransferMessage';
-import { Button } from '@/components/ui/Button';
-import { StateMessage } from '@/components/ui/StateMessage';
-import { useLinkAccount, useRevokeToken } from '@/hooks/useAccountMutations';
 
 /** Asks each open question, then signs in. Until then nothing on the phone has changed. */
 export function LinkStep({ credentials, questions }) {

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { BadgeArt } from './BadgeArt';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -8,6 +7,7 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { countNightsToGo } from '@/lib/achievements';
 import { formatPlainDate } from '@/lib/plainDates';
 import { formatCount } from '@/lib/text';
+import { BadgeArt } from './BadgeArt';
 
 const DESCRIPTIONS = {
   checkins: (count) => `Record ${formatCount(count, 'night')}. Dry or wet, every night counts.`,

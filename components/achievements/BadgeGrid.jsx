@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
-import { BadgeTile } from './BadgeTile';
 import { Section } from '@/components/ui/Section';
+import { BadgeTile } from './BadgeTile';
 
 const MIN_FULL_GRID_WIDTH = 360;
 

@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { BadgeArt } from './BadgeArt';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { formatPlainDate } from '@/lib/plainDates';
+import { BadgeArt } from './BadgeArt';
 
 /** @param {{ badge: import('@/lib/achievements').Badge }} props */
 export function BadgeTile({ badge, onPress }) {

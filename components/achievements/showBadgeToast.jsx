@@ -1,5 +1,5 @@
-import { BadgeArt } from './BadgeArt';
 import { showToast } from '@/components/ui/ToastHost';
+import { BadgeArt } from './BadgeArt';
 
 /** Several unlocks share one toast. */
 export function showBadgeToast(definitions) {

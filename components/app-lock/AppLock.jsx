@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { LockOverlay } from './LockOverlay';
 import { FailureScreen } from '@/components/root/FailureScreen';
 import { AppLockContext } from '@/context/AppLockContext';
 import { useAppLock } from '@/hooks/useAppLock';
 import { useAppLockSetting } from '@/hooks/useAppLockSetting';
+import { LockOverlay } from './LockOverlay';
 
 /** `children` stay mounted under the overlay, so an open form keeps its input. */
 function LockableContent({ isEnabled, children }) {

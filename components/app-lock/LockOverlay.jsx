@@ -1,8 +1,8 @@
 import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useAppLockState } from '@/context/AppLockContext';
 import { LockBackdrop } from './LockBackdrop';
 import { UnlockPanel } from './UnlockPanel';
-import { useAppLockState } from '@/context/AppLockContext';
 
 export function LockOverlay() {
   const { isLocked } = useAppLockState();

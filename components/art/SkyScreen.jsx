@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sky } from './Sky';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Sky } from './Sky';
 
 /** A scrolling screen whose `header` stands in the sky and whose first card overlaps the hills. */
 export function SkyScreen({ header, children }) {

@@ -1,10 +1,10 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { describeFileError } from './fileErrorMessages';
-import { RestoreSheet } from './RestoreSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { describeFileError } from './fileErrorMessages';
+import { RestoreSheet } from './RestoreSheet';
 
 export function FileErrorStep({ error, onChooseFile }) {
   const { title, message } = describeFileError(error);

@@ -1,11 +1,11 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { DiarySummaryCard } from './DiarySummaryCard';
-import { RestoreSheet } from './RestoreSheet';
 import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useDateFormats } from '@/context/LocaleContext';
 import { formatPlainDate } from '@/lib/plainDates';
+import { DiarySummaryCard } from './DiarySummaryCard';
+import { RestoreSheet } from './RestoreSheet';
 
 export function PreviewStep({ backup, hasQuestion, hasFailed, onConfirm, onChooseFile }) {
   const { formatDate } = useDateFormats();

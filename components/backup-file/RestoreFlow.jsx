@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { PreviewStep } from './PreviewStep';
-import { getRestoredTitle, RestoredStep } from './RestoredStep';
-import { RestoreSheet } from './RestoreSheet';
 import { SamePersonQuestion } from '@/components/account/SamePersonQuestion';
 import { TransferMessage } from '@/components/account/TransferMessage';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/ToastHost';
 import { useRestoreDiaries } from '@/hooks/useBackupFile';
 import { findOpenQuestion } from '@/lib/backupFile/diaries';
+import { PreviewStep } from './PreviewStep';
+import { getRestoredTitle, RestoredStep } from './RestoredStep';
+import { RestoreSheet } from './RestoreSheet';
 
 /** Shows a validated file, asks each open question, then restores. Until then nothing is written. */
 export function RestoreFlow({ backup, onChooseFile }) {

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { DiarySummaryCard } from './DiarySummaryCard';
-import { RestoreSheet } from './RestoreSheet';
 import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
+import { DiarySummaryCard } from './DiarySummaryCard';
+import { RestoreSheet } from './RestoreSheet';
 
 export function getRestoredTitle(diaries) {
   return diaries.length === 1 ? 'Your diary is back' : 'Your diaries are back';

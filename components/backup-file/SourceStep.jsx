@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Mail from 'lucide-react-native/icons/mail';
-import { RestoreSheet } from './RestoreSheet';
 import { StepHeading } from '@/components/account/StepHeading';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { RestoreSheet } from './RestoreSheet';
 
 /** Once a diary exists, Settings offers sign-in, so only the file is offered here. */
 export function SourceStep({ onChooseFile }) {

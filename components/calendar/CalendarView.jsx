@@ -1,9 +1,3 @@
-import { CalendarLegend } from './CalendarLegend';
-import { MissingNightsRow } from './MissingNightsRow';
-import { MonthGrid } from './MonthGrid';
-import { MonthHeader } from './MonthHeader';
-import { MonthTotals } from './MonthTotals';
-import { useMonthNavigation } from './useMonthNavigation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
@@ -13,6 +7,12 @@ import { useActiveProfile } from '@/context/ProfilesContext';
 import { useDiaryRange } from '@/hooks/useDiaryRange';
 import { buildCalendarMonth } from '@/lib/calendarMonth';
 import { getMonth, getMonthRange } from '@/lib/months';
+import { CalendarLegend } from './CalendarLegend';
+import { MissingNightsRow } from './MissingNightsRow';
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+import { MonthTotals } from './MonthTotals';
+import { useMonthNavigation } from './useMonthNavigation';
 
 function MonthContent({ range, nightRecords, medications, navigation }) {
   const now = useNow();

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { Calendar } from 'react-native-calendars';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { CalendarDay } from './CalendarDay';
 import { useLocale } from '@/context/LocaleContext';
+import { CalendarDay } from './CalendarDay';
 
 const SLIDE_DISTANCE = 40;
 

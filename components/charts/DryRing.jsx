@@ -1,10 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { useGrowth } from './useGrowth';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { getRingGeometry } from '@/lib/chartGeometry';
+import { useGrowth } from './useGrowth';
 
 const BASE_SIZE = 116;
 const STROKE_WIDTH = 13;

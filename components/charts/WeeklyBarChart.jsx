@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useGrowth } from './useGrowth';
-import { PLOT_HEIGHT, WeeklyBar } from './WeeklyBar';
 import { Text } from '@/components/ui/Text';
 import { getAxisLabelOffset, getBarLayout, hasAxisLabel } from '@/lib/chartGeometry';
 import { DAYS_PER_WEEK } from '@/lib/plainDates';
+import { useGrowth } from './useGrowth';
+import { PLOT_HEIGHT, WeeklyBar } from './WeeklyBar';
 
 // The 14 weeks that 90 days can touch fit a 390 pt screen.
 const MIN_SLOT_WIDTH = 21;

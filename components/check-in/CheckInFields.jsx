@@ -2,12 +2,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Toilet from 'lucide-react-native/icons/toilet';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { DoseChecklist } from './DoseChecklist';
-import { DrinksCard } from './DrinksCard';
-import { EpisodesField } from './EpisodesField';
-import { MoodField } from './MoodField';
-import { NoteCard } from './NoteCard';
-import { OutcomeField } from './OutcomeField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { SwitchField } from '@/components/form/SwitchRow';
 import { toOptions } from '@/components/form/toOptions';
@@ -17,6 +11,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { PATCH_SIZE_LABELS } from '@/constants/nightLabels';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listDoseEntries } from '@/lib/checkIns';
+import { DoseChecklist } from './DoseChecklist';
+import { DrinksCard } from './DrinksCard';
+import { EpisodesField } from './EpisodesField';
+import { MoodField } from './MoodField';
+import { NoteCard } from './NoteCard';
+import { OutcomeField } from './OutcomeField';
 
 const YES_NO_OPTIONS = [
   { value: true, label: 'Yes' },

@@ -1,11 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { CheckInFields } from './CheckInFields';
-import { ClearNightButton } from './ClearNightButton';
-import { getNightTitle } from './getNightTitle';
-import { NightDateButton } from './NightDateButton';
-import { useCheckInSubmission } from './useCheckInSubmission';
 import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
@@ -17,6 +12,11 @@ import { useClearCheckIn, useSaveNightDraft } from '@/hooks/useCheckIn';
 import { buildNightDraft, getInitialAnswers } from '@/lib/checkIns';
 import { isNightInProgress } from '@/lib/nightDates';
 import { createCheckInFormSchema } from '@/schemas/checkInForm';
+import { CheckInFields } from './CheckInFields';
+import { ClearNightButton } from './ClearNightButton';
+import { getNightTitle } from './getNightTitle';
+import { NightDateButton } from './NightDateButton';
+import { useCheckInSubmission } from './useCheckInSubmission';
 
 /**
  * @param {object} props

@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
-import { CheckInForm } from './CheckInForm';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,6 +13,7 @@ import { useNightOutcomes } from '@/hooks/useNightOutcomes';
 import { getDefaultNightDate, getTonightDate } from '@/lib/nightDates';
 import { getLaterDate } from '@/lib/plainDates';
 import { plainDateSchema } from '@/schemas/fields';
+import { CheckInForm } from './CheckInForm';
 
 /**
  * Chooses the night, which the clock never changes while the sheet is open, and loads it.

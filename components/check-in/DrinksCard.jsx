@@ -4,7 +4,6 @@ import GlassWater from 'lucide-react-native/icons/glass-water';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FluidsField } from './FluidsField';
 import { PickerField } from '@/components/form/PickerRow';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +13,7 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { listDoseEntries } from '@/lib/checkIns';
 import { findMedicine } from '@/lib/medicines';
 import { joinCaption } from '@/lib/text';
+import { FluidsField } from './FluidsField';
 
 export function DrinksCard({ control, source, isInitiallyExpanded }) {
   const { formatTime } = useDateFormats();

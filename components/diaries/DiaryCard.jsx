@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { DiaryOption } from './DiaryOption';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +10,7 @@ import { showToast } from '@/components/ui/ToastHost';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useRemoveDiary } from '@/hooks/useProfileMutations';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { DiaryOption } from './DiaryOption';
 
 export function DiaryCard({ profile }) {
   const colors = useThemeColors();

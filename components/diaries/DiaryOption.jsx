@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Avatar } from './Avatar';
-import { useCheckInStatus } from './useCheckInStatus';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/ToastHost';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useSwitchDiary } from '@/hooks/useProfileMutations';
+import { Avatar } from './Avatar';
+import { useCheckInStatus } from './useCheckInStatus';
 
 // The outcome is left out, so that one person's night never shows on another's screen.
 const STATUS_LABELS = {

@@ -1,7 +1,7 @@
 import { twMerge } from 'tailwind-merge';
-import { DiaryOption } from './DiaryOption';
 import { Card } from '@/components/ui/Card';
 import { useActiveProfile, useProfiles } from '@/context/ProfilesContext';
+import { DiaryOption } from './DiaryOption';
 
 /** Wraps instead of scrolling, so that nobody who needs a check-in is out of view. */
 export function DiarySwitcher() {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { PagedCard } from './PagedCard';
 import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { CALENDAR_LEGEND, formatCellSymbols } from '@/lib/report/reportCalendar';
+import { PagedCard } from './PagedCard';
 
 const MAX_CELL_FONT_SCALE = 1.3;
 

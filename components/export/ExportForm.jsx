@@ -1,8 +1,4 @@
 import { useMemo, useState } from 'react';
-import { ContentOptions } from './ContentOptions';
-import { ExportPreview } from './ExportPreview';
-import { RangeOptions } from './RangeOptions';
-import { ShareFooter } from './ShareFooter';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
@@ -10,6 +6,10 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useExportDiary } from '@/hooks/useExportDiary';
 import { MAX_EXPORT_YEARS } from '@/lib/report/exportRange';
 import { getSharedDiary } from '@/lib/report/sharedDiary';
+import { ContentOptions } from './ContentOptions';
+import { ExportPreview } from './ExportPreview';
+import { RangeOptions } from './RangeOptions';
+import { ShareFooter } from './ShareFooter';
 
 const CAP_MESSAGE = `An export covers up to ${MAX_EXPORT_YEARS} years, so this one has the latest ${MAX_EXPORT_YEARS} years of the range. Earlier nights can go in a second export.`;
 

@@ -1,14 +1,14 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useDateFormats, useLocale } from '@/context/LocaleContext';
+import { buildReport } from '@/lib/report/reportModel';
 import { CalendarPreview } from './CalendarPreview';
 import { MedicationsPreview } from './MedicationsPreview';
 import { NotesPreview } from './NotesPreview';
 import { SignsPreview } from './SignsPreview';
 import { SummaryPreview } from './SummaryPreview';
-import { StateMessage } from '@/components/ui/StateMessage';
-import { useDateFormats, useLocale } from '@/context/LocaleContext';
-import { buildReport } from '@/lib/report/reportModel';
 
 function ReportPreview({ diary, format }) {
   const locale = useLocale();

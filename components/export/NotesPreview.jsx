@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { PagedCard } from './PagedCard';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { formatNoteLabel } from '@/lib/report/reportModel';
 import { formatCount } from '@/lib/text';
+import { PagedCard } from './PagedCard';
 
 const NOTES_PER_PAGE = 10;
 

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { Field } from './Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Field } from './Field';
 
 export function ChoiceField({ control, name, label, hint, options, isOptional }) {
   const { field, fieldState } = useController({ control, name });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { FieldError } from './FieldError';
 import { Text } from '@/components/ui/Text';
+import { FieldError } from './FieldError';
 
 /** A label and hint above a control, and its error below. */
 export function Field({ label, hint, errorMessage, children }) {

@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { FieldError } from './FieldError';
-import { PickerDialog } from './PickerDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useDateFormats } from '@/context/LocaleContext';
+import { FieldError } from './FieldError';
+import { PickerDialog } from './PickerDialog';
 
 /**
  * A row that shows a date or time and opens its picker.

@@ -1,13 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { FaqSection } from './FaqSection';
-import { SearchInput } from './SearchInput';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { FAQ_GROUPS } from '@/constants/help/faqGroups';
 import { searchHelpItems } from '@/lib/helpSearch';
 import { formatCount } from '@/lib/text';
+import { FaqSection } from './FaqSection';
+import { SearchInput } from './SearchInput';
 
 const FAQ_ITEMS = FAQ_GROUPS.flatMap((group) => group.items);
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AccordionCard } from './AccordionCard';
-import { BulletPoint } from './BulletPoint';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { AccordionCard } from './AccordionCard';
+import { BulletPoint } from './BulletPoint';
 
 const BULLET_PREFIX = '• ';
 

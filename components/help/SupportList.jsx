@@ -2,14 +2,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
-import { AccordionCard } from './AccordionCard';
-import { ExternalRow } from './ExternalRow';
-import { WebLinkRow } from './WebLinkRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SUPPORT_REGIONS } from '@/constants/help/supportRegions';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useLocale } from '@/context/LocaleContext';
+import { AccordionCard } from './AccordionCard';
+import { ExternalRow } from './ExternalRow';
+import { WebLinkRow } from './WebLinkRow';
 
 function HelplineRow({ title, phoneNumber }) {
   const { links } = useAdapters();

@@ -1,10 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { ExternalRow } from './ExternalRow';
 import { Icon } from '@/components/ui/Icon';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { joinCaption } from '@/lib/text';
+import { ExternalRow } from './ExternalRow';
 
 /** Opens `url` in the in-app browser. */
 export function WebLinkRow({ icon, tone, title, caption, url }) {

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { openMedicationForm } from './openMedicationSheets';
 import { IconButton } from '@/components/ui/IconButton';
+import { openMedicationForm } from './openMedicationSheets';
 
 /** Floats over the list, which ends with enough padding to scroll clear of it. */
 export function AddMedicationButton() {

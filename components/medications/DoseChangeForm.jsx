@@ -1,10 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useForm } from 'react-hook-form';
-import { DoseField } from './DoseField';
-import { FormSheet } from './FormSheet';
-import { MedicationRow } from './MedicationRow';
-import { NightField } from './NightField';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -15,6 +11,10 @@ import { useChangeDose } from '@/hooks/useMedications';
 import { clampDate, getDoseChangeLimits } from '@/lib/medicationPeriods';
 import { getTonightDate } from '@/lib/nightDates';
 import { createDoseChangeFormSchema } from '@/schemas/medicationForms';
+import { DoseField } from './DoseField';
+import { FormSheet } from './FormSheet';
+import { MedicationRow } from './MedicationRow';
+import { NightField } from './NightField';
 
 function NewDoseSheet({ source, limits }) {
   const { medication, doseRange } = source;

@@ -1,13 +1,13 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
-import { MedicationMenu } from './MedicationMenu';
-import { MedicationRow } from './MedicationRow';
-import { MedicineNotice } from './MedicineNotice';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useDeleteMedication } from '@/hooks/useMedications';
+import { MedicationMenu } from './MedicationMenu';
+import { MedicationRow } from './MedicationRow';
+import { MedicineNotice } from './MedicineNotice';
 
 /** `children` go between the medication's details and its safety notice. */
 export function MedicationCard({ medication, status, children }) {

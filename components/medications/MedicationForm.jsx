@@ -5,9 +5,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useEffect } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { DoseField } from './DoseField';
-import { FormSheet } from './FormSheet';
-import { NameField } from './NameField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerRow';
@@ -23,6 +20,9 @@ import { useCreateMedication, useUpdateMedication } from '@/hooks/useMedications
 import { getTonightDate } from '@/lib/nightDates';
 import { getLaterDate } from '@/lib/plainDates';
 import { createMedicationFormSchema } from '@/schemas/medicationForms';
+import { DoseField } from './DoseField';
+import { FormSheet } from './FormSheet';
+import { NameField } from './NameField';
 
 /** The dose form replaces this one, whose dates a dose change would make stale. */
 function RecordedDose({ medication: { id, doseText } }) {

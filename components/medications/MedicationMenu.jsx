@@ -3,10 +3,10 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { openDoseChangeForm, openMedicationForm, openStopForm } from './openMedicationSheets';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
+import { openDoseChangeForm, openMedicationForm, openStopForm } from './openMedicationSheets';
 
 export function MedicationMenu({ medication, status, onDelete, onClose }) {
   function openSheet(openForm) {

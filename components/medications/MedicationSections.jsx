@@ -1,6 +1,4 @@
 import { View } from 'react-native';
-import { AdherenceSummary } from './AdherenceSummary';
-import { MedicationCard } from './MedicationCard';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/context/ClockContext';
 import { RECENT_NIGHT_COUNT } from '@/hooks/useMedications';
@@ -8,6 +6,8 @@ import { listAdherence } from '@/lib/adherence';
 import { getMedicationStatus } from '@/lib/medicationPeriods';
 import { getRangeEndDate, getTonightDate } from '@/lib/nightDates';
 import { getTrailingRange } from '@/lib/nightRanges';
+import { AdherenceSummary } from './AdherenceSummary';
+import { MedicationCard } from './MedicationCard';
 
 const SECTION_TITLES = { active: 'Taking now', upcoming: 'Not started yet', stopped: 'Stopped' };
 

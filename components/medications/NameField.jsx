@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
-import { MedicineNotice } from './MedicineNotice';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/ui/Text';
 import { useMedicationSuggestions } from '@/hooks/useMedicationSuggestions';
+import { MedicineNotice } from './MedicineNotice';
 
 const MAX_SUGGESTION_COUNT = 4;
 

@@ -1,9 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FormSheet } from './FormSheet';
-import { MedicationRow } from './MedicationRow';
-import { MedicineNotice } from './MedicineNotice';
-import { NightField } from './NightField';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
@@ -13,6 +9,10 @@ import { clampDate } from '@/lib/medicationPeriods';
 import { getLastNightDate } from '@/lib/nightDates';
 import { getLaterDate } from '@/lib/plainDates';
 import { createStopFormSchema } from '@/schemas/medicationForms';
+import { FormSheet } from './FormSheet';
+import { MedicationRow } from './MedicationRow';
+import { MedicineNotice } from './MedicineNotice';
+import { NightField } from './NightField';
 
 /** @param {{ source: import('@/db/medications').MedicationSource }} props */
 export function StopMedicationForm({ source: { medication, doseRange } }) {

@@ -1,7 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useWatch } from 'react-hook-form';
-import { BirthYearField } from './BirthYearField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { PickerField } from '@/components/form/PickerRow';
 import { SwitchField } from '@/components/form/SwitchRow';
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNow } from '@/context/ClockContext';
 import { getTonightDate } from '@/lib/nightDates';
+import { BirthYearField } from './BirthYearField';
 
 const COMPLETED_BY_OPTIONS = [
   { value: 'self', label: 'I do' },

@@ -1,6 +1,6 @@
-import { useReminderTaps } from './useReminderTaps';
 import { RemindersContext } from '@/context/RemindersContext';
 import { useReminderReconciliation } from '@/hooks/useReminderReconciliation';
+import { useReminderTaps } from './useReminderTaps';
 
 export function ReminderProvider({ children }) {
   const status = useReminderReconciliation();

@@ -1,6 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
-import { PermissionDeniedNotice } from './PermissionDeniedNotice';
 import { PickerRow } from '@/components/form/PickerRow';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { useReminderStatus } from '@/context/RemindersContext';
 import { useUpdateProfile } from '@/hooks/useProfileMutations';
 import { useReminderPermission, useRequestPermission } from '@/hooks/useReminderPermission';
 import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
+import { PermissionDeniedNotice } from './PermissionDeniedNotice';
 
 const CAPTION = 'Only when a check-in is due.';
 

@@ -1,9 +1,9 @@
-import { FailureScreen } from './FailureScreen';
 import { DatabaseContext } from '@/context/DatabaseContext';
 import { ProfilesContext } from '@/context/ProfilesContext';
 import { NewerDatabaseError } from '@/db/migrations';
 import { useProfileSelection } from '@/hooks/useProfileSelection';
 import { useAreFontsSettled, useDatabaseQuery } from '@/hooks/useStartup';
+import { FailureScreen } from './FailureScreen';
 
 function OpenFailureScreen({ query }) {
   return (

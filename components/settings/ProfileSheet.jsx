@@ -1,8 +1,8 @@
-import { BaselineField } from './BaselineField';
 import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { BaselineField } from './BaselineField';
 
 /**
  * The profile form in a sheet. Takes the props of Sheet.

@@ -1,4 +1,7 @@
 import { useMemo } from 'react';
+import { useLocale } from '@/context/LocaleContext';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { MIN_STATS_RECORD_COUNT, summarizeStats } from '@/lib/statsSummary';
 import { AdherenceSection } from './AdherenceSection';
 import { FigureTiles } from './FigureTiles';
 import { OutcomesCard } from './OutcomesCard';
@@ -6,9 +9,6 @@ import { ProgressRow } from './ProgressRow';
 import { ProgressSigns } from './ProgressSigns';
 import { StatsEmptyState } from './StatsEmptyState';
 import { WeeklyCard } from './WeeklyCard';
-import { useLocale } from '@/context/LocaleContext';
-import { useActiveProfile } from '@/context/ProfilesContext';
-import { MIN_STATS_RECORD_COUNT, summarizeStats } from '@/lib/statsSummary';
 
 // From this length on, a day and month alone could be read as one of two years.
 const MIN_NIGHT_COUNT_WITH_YEARS = 300;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { RangeStats } from './RangeStats';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -12,6 +11,7 @@ import { useDiaryRange } from '@/hooks/useDiaryRange';
 import { useNightOutcomes } from '@/hooks/useNightOutcomes';
 import { getRangeEndDate } from '@/lib/nightDates';
 import { getStatsRange } from '@/lib/statsSummary';
+import { RangeStats } from './RangeStats';
 
 const DEFAULT_NIGHT_COUNT = 30;
 const RANGE_OPTIONS = [

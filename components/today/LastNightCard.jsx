@@ -1,12 +1,12 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { NightStatus } from './NightStatus';
-import { QuickCheckIn } from './QuickCheckIn';
-import { TonightRow } from './TonightRow';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { getTonightDate, isEvening } from '@/lib/nightDates';
+import { NightStatus } from './NightStatus';
+import { QuickCheckIn } from './QuickCheckIn';
+import { TonightRow } from './TonightRow';
 
 function LastNight({ source }) {
   const { treatmentStart } = useActiveProfile();

@@ -1,7 +1,6 @@
 import Toilet from 'lucide-react-native/icons/toilet';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { EpisodeButtons } from './EpisodeButtons';
 import { DoseChecklist } from '@/components/check-in/DoseChecklist';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
 import { useCheckInSubmission } from '@/components/check-in/useCheckInSubmission';
@@ -16,6 +15,7 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { getInitialAnswers } from '@/lib/checkIns';
 import { isNightInProgress } from '@/lib/nightDates';
+import { EpisodeButtons } from './EpisodeButtons';
 
 const COMPACT_ROW_CLASS_NAME = 'min-h-11 py-1';
 

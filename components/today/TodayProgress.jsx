@@ -1,7 +1,4 @@
 import Sprout from 'lucide-react-native/icons/sprout';
-import { NextBadgeCard } from './NextBadgeCard';
-import { StreakCards } from './StreakCards';
-import { WeekCard } from './WeekCard';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNow } from '@/context/ClockContext';
@@ -9,6 +6,9 @@ import { useLocale } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { getLastNightDate } from '@/lib/nightDates';
 import { summarizeToday } from '@/lib/todaySummary';
+import { NextBadgeCard } from './NextBadgeCard';
+import { StreakCards } from './StreakCards';
+import { WeekCard } from './WeekCard';
 
 export function TodayProgress({ nightOutcomes, achievements }) {
   const now = useNow();

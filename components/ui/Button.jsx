@@ -1,8 +1,8 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useThemeColors } from '@/hooks/useThemeColors';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'primaryForeground' },

@@ -4,9 +4,9 @@ import { Keyboard, Platform, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { twMerge } from 'tailwind-merge';
+import { useAppLockState } from '@/context/AppLockContext';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
-import { useAppLockState } from '@/context/AppLockContext';
 
 // On iOS a sheet is a view controller above the portal host; only a window overlay covers it.
 const TopLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;

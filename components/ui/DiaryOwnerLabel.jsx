@@ -1,5 +1,5 @@
-import { Text } from './Text';
 import { useActiveProfile, useProfiles } from '@/context/ProfilesContext';
+import { Text } from './Text';
 
 /** Says whose diary a screen shows, once the phone holds more than one. */
 export function DiaryOwnerLabel({ className }) {

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useThemeColors } from '@/hooks/useThemeColors';
 
 const TONES = {
   info: { className: 'bg-primary-soft', color: 'primary', icon: Info },

@@ -2,8 +2,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { Text } from './Text';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { Text } from './Text';
 
 const TOAST_GAP = 12;
 

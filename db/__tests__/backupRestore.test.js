@@ -1,13 +1,13 @@
-import { listBackupRecords } from '../backupRecords';
-import { clearCheckIn } from '../checkIns';
-import { deleteRecords } from '../localEdits';
-import { RECORD_TABLES } from '../recordTables';
 import { generateDiary } from '@/dev/samples/generateDiary';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { erasePhone } from '@/sync/dataDeletion';
 import { createBackupText, readBackupText, restoreBackupText } from '@/test/backupFiles';
 import { startFakeServer } from '@/test/fakeServer';
 import { createTestDevice } from '@/test/testDevice';
+import { listBackupRecords } from '../backupRecords';
+import { clearCheckIn } from '../checkIns';
+import { deleteRecords } from '../localEdits';
+import { RECORD_TABLES } from '../recordTables';
 
 const RECORD_TYPES = Object.keys(RECORD_TABLES);
 let server, device, text, fileProfileId;

@@ -1,12 +1,12 @@
+import { seedDiary } from '@/dev/samples/seedDiary';
+import { buildDose, buildNightRecord, buildProfileFields } from '@/test/builders';
+import { createTestDatabase } from '@/test/testDatabase';
 import { listAchievements } from '../achievements';
 import { clearCheckIn, saveCheckIn } from '../checkIns';
 import { getNightDraft, saveNightDraft } from '../nightDrafts';
 import { getNightRecord, listNightOutcomes } from '../nightRecords';
 import { selectRecords } from '../recordTables';
 import { setSetting } from '../settings';
-import { seedDiary } from '@/dev/samples/seedDiary';
-import { buildDose, buildNightRecord, buildProfileFields } from '@/test/builders';
-import { createTestDatabase } from '@/test/testDatabase';
 
 const NOW = new Date('2027-01-11T08:00:00.000Z');
 const NIGHT_DATE = '2027-01-10';

@@ -1,8 +1,8 @@
+import { openSqliteConnection } from '@/test/sqliteConnection';
+import { createTestDatabase } from '@/test/testDatabase';
 import { prepareDatabase } from '../database';
 import { NewerDatabaseError } from '../migrations';
 import { getSetting, setSetting } from '../settings';
-import { openSqliteConnection } from '@/test/sqliteConnection';
-import { createTestDatabase } from '@/test/testDatabase';
 
 const readCounter = (database) => database.read((connection) => getSetting(connection, 'counter'));
 

@@ -1,11 +1,11 @@
-import { getNightDraft, saveNightDraft } from '../nightDrafts';
-import { getProfileSelection, removeDiary } from '../profiles';
-import { RECORD_TABLES, selectRecords } from '../recordTables';
-import { setSetting } from '../settings';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { buildDose, buildNightRecord, buildProfileFields } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { createTestDatabase } from '@/test/testDatabase';
+import { getNightDraft, saveNightDraft } from '../nightDrafts';
+import { getProfileSelection, removeDiary } from '../profiles';
+import { RECORD_TABLES, selectRecords } from '../recordTables';
+import { setSetting } from '../settings';
 
 const NOW = new Date('2027-01-11T07:30:00Z');
 const DRAFT = { fluidsMl: 200, lastDrinkTime: null, note: '', takenMedicationIds: [] };

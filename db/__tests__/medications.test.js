@@ -1,10 +1,10 @@
-import { clearCheckIn } from '../checkIns';
-import { changeDose, getMedicationSource, listMedications } from '../medications';
-import { getNightDraft, saveNightDraft } from '../nightDrafts';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { buildDose, buildNightRecord, buildProfileFields } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { createTestDatabase } from '@/test/testDatabase';
+import { clearCheckIn } from '../checkIns';
+import { changeDose, getMedicationSource, listMedications } from '../medications';
+import { getNightDraft, saveNightDraft } from '../nightDrafts';
 
 const NOW = new Date('2027-01-11T07:30:00Z');
 const { id } = DESMOPRESSIN;

@@ -1,9 +1,9 @@
-import { clearCheckIn } from '../checkIns';
-import { listNightRecords } from '../nightRecords';
-import { listNightSummaries } from '../nightSummaries';
 import { generateDiary } from '@/dev/samples/generateDiary';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { createTestDatabase } from '@/test/testDatabase';
+import { clearCheckIn } from '../checkIns';
+import { listNightRecords } from '../nightRecords';
+import { listNightSummaries } from '../nightSummaries';
 
 const NOW = new Date('2027-01-11T07:30:00Z');
 const RANGE = { from: '2026-12-01', to: '2027-01-09' };

@@ -1,11 +1,3 @@
-import { clearCheckIn, saveCheckIn } from '../checkIns';
-import { saveRecords } from '../localEdits';
-import { listMedications } from '../medications';
-import { getNightDraft, saveNightDraft } from '../nightDrafts';
-import { getNightRecord } from '../nightRecords';
-import { moveProfile } from '../profileMoves';
-import { createProfile, getProfileSelection } from '../profiles';
-import { selectRecords } from '../recordTables';
 import { getDoseId, getNightRecordId } from '@/lib/recordIds';
 import {
   buildDose,
@@ -14,6 +6,14 @@ import {
   buildProfileFields,
 } from '@/test/builders';
 import { createTestDatabase } from '@/test/testDatabase';
+import { clearCheckIn, saveCheckIn } from '../checkIns';
+import { saveRecords } from '../localEdits';
+import { listMedications } from '../medications';
+import { getNightDraft, saveNightDraft } from '../nightDrafts';
+import { getNightRecord } from '../nightRecords';
+import { moveProfile } from '../profileMoves';
+import { createProfile, getProfileSelection } from '../profiles';
+import { selectRecords } from '../recordTables';
 
 const EARLIER = new Date('2027-01-11T07:00:00.000Z');
 const LATER = new Date('2027-01-11T08:00:00.000Z');

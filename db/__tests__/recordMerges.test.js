@@ -1,11 +1,11 @@
+import { getNightRecordId } from '@/lib/recordIds';
+import { buildNightRecord, buildProfileFields } from '@/test/builders';
+import { createTestDatabase } from '@/test/testDatabase';
 import { listAchievements } from '../achievements';
 import { saveCheckIn } from '../checkIns';
 import { getNightRecord } from '../nightRecords';
 import { createProfile, listProfiles } from '../profiles';
 import { mergeRemoteRecords, mergeUnsyncedRecords, reconcileDiaries } from '../recordMerges';
-import { getNightRecordId } from '@/lib/recordIds';
-import { buildNightRecord, buildProfileFields } from '@/test/builders';
-import { createTestDatabase } from '@/test/testDatabase';
 
 const NOW = new Date('2027-01-11T07:00:00.000Z');
 

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
-import { useSharedFileCleanup } from '../useSharedFileCleanup';
 import { AdaptersContext } from '@/context/AdaptersContext';
 import { createFakeFiles } from '@/test/fakes/files';
+import { useSharedFileCleanup } from '../useSharedFileCleanup';
 
 it('removes the files of an earlier launch, but not those shared since', () => {
   const files = createFakeFiles();

@@ -1,5 +1,5 @@
-import { findNewlyEarnedDefinitions, getNextBadge, listBadges } from '../achievements';
 import { buildNightRecords } from '@/test/builders';
+import { findNewlyEarnedDefinitions, getNextBadge, listBadges } from '../achievements';
 
 const unlockedAt = '2027-01-05T08:00:00.000Z';
 const buildHistory = (pattern) => buildNightRecords('2026-01-01', pattern);

@@ -1,5 +1,5 @@
-import { buildCalendarMonth } from '../calendarMonth';
 import { buildNightRecords } from '@/test/builders';
+import { buildCalendarMonth } from '../calendarMonth';
 
 function buildJanuary(pattern, time = '08:00') {
   return buildCalendarMonth({

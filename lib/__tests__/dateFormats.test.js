@@ -1,5 +1,5 @@
-import { createDateFormats } from '../dateFormats';
 import { EN_GB, EN_US } from '@/test/builders';
+import { createDateFormats } from '../dateFormats';
 
 it.each([
   ['within a month', EN_GB, '2027-01-27', 'Wed 27 to Thu 28 January'],

@@ -1,5 +1,5 @@
-import { searchHelpItems } from '../helpSearch';
 import { createFaqItem } from '@/constants/help/helpItem';
+import { searchHelpItems } from '../helpSearch';
 
 const ITEMS = [
   createFaqItem('fault', 'Is it anyone’s fault?', ['Bedwetting will pass. An alarm can help.']),

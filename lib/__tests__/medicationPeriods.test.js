@@ -1,9 +1,9 @@
+import { buildMedicationFields } from '@/test/builders';
 import {
   findOverlappingPeriod,
   getDoseChangeLimits,
   getMedicationStatus,
 } from '../medicationPeriods';
-import { buildMedicationFields } from '@/test/builders';
 
 describe('getMedicationStatus', () => {
   it.each([

@@ -1,5 +1,7 @@
 import { format, subDays } from 'date-fns';
 import * as fc from 'fast-check';
+import { buildNightRecords } from '@/test/builders';
+import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import {
   getDefaultNightDate,
   getLastNightDate,
@@ -7,8 +9,6 @@ import {
   getRangeEndDate,
   isNightInProgress,
 } from '../nightDates';
-import { buildNightRecords } from '@/test/builders';
-import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
 it('takes the previous local date as last night at any instant', () => {
   const instants = fc.date({ min: new Date(2020, 0), max: new Date(2035, 0), noInvalidDate: true });

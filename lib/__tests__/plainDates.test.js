@@ -1,5 +1,6 @@
 import { addDays, format, parseISO, startOfWeek } from 'date-fns';
 import * as fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import {
   countNights,
   fromDayNumber,
@@ -7,7 +8,6 @@ import {
   listPlainDates,
   shiftPlainDate,
 } from '../plainDates';
-import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
 const plainDates = fc.integer({ min: 18000, max: 23000 }).map(fromDayNumber);
 

@@ -1,6 +1,6 @@
+import { buildNightRecords } from '@/test/builders';
 import { shiftPlainDate } from '../plainDates';
 import { compareProgress } from '../progress';
-import { buildNightRecords } from '@/test/builders';
 
 function comparePattern(pattern) {
   const range = { from: '2026-12-01', to: shiftPlainDate('2026-12-01', pattern.length - 1) };

@@ -1,5 +1,5 @@
-import { countProgressSigns } from '../progressSigns';
 import { buildNightRecord } from '@/test/builders';
+import { countProgressSigns } from '../progressSigns';
 
 function countSigns(answersByNight) {
   const nightRecords = answersByNight.map((answers, index) =>

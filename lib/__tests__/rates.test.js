@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { computePercent, computeWeeklyRate, formatWeeklyRate } from '../rates';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
+import { computePercent, computeWeeklyRate, formatWeeklyRate } from '../rates';
 
 describe('computePercent', () => {
   it.each([

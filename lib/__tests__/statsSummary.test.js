@@ -1,5 +1,5 @@
-import { getStatsRange, summarizeStats } from '../statsSummary';
 import { buildNightRecords } from '@/test/builders';
+import { getStatsRange, summarizeStats } from '../statsSummary';
 
 describe('getStatsRange', () => {
   const bounds = { treatmentStart: '2027-01-01', endDate: '2027-01-10' };

@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { buildNightRecords } from '@/test/builders';
+import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import { fromDayNumber } from '../plainDates';
 import {
   getCurrentCheckInStreak,
@@ -7,8 +9,6 @@ import {
   getLongestDryStreak,
   getStaleStreakEndDate,
 } from '../streaks';
-import { buildNightRecords } from '@/test/builders';
-import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
 describe('getCurrentDryStreak', () => {
   it.each([

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { listPlainDates } from '../plainDates';
-import { listWeeklyBars } from '../weeklyBars';
 import { historyAndRangeArbitrary } from '@/test/arbitraries';
 import { buildNightRecords } from '@/test/builders';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
+import { listPlainDates } from '../plainDates';
+import { listWeeklyBars } from '../weeklyBars';
 
 it('cuts the first and the last week at the range', () => {
   const nightRecords = buildNightRecords('2026-12-31', 'DDW-DDDWW--D');

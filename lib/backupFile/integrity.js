@@ -1,5 +1,5 @@
-import { BackupFileError } from './BackupFileError';
 import { getDoseId, getNightRecordId } from '@/lib/recordIds';
+import { BackupFileError } from './BackupFileError';
 
 const PROFILE_REFERENCE = { parentType: 'profile', parentField: 'profileId' };
 

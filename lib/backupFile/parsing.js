@@ -1,11 +1,11 @@
-import { BackupFileError } from './BackupFileError';
-import { assertRecordIntegrity } from './integrity';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   backupFileSchema,
   backupHeaderSchema,
 } from '@/schemas/backupFile';
+import { BackupFileError } from './BackupFileError';
+import { assertRecordIntegrity } from './integrity';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;

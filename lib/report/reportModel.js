@@ -1,10 +1,10 @@
+import { compareProgress, summarizePeriod } from '@/lib/progress';
+import { formatCount, joinCaption } from '@/lib/text';
+import { listWeeklyBars } from '@/lib/weeklyBars';
 import { listMedicationRows } from './medicationRows';
 import { buildReportCalendar } from './reportCalendar';
 import { describeReduction, listHeadlineFigures } from './reportFigures';
 import { buildSignsTable } from './signsTable';
-import { compareProgress, summarizePeriod } from '@/lib/progress';
-import { formatCount, joinCaption } from '@/lib/text';
-import { listWeeklyBars } from '@/lib/weeklyBars';
 
 const AUTHOR_LABELS = { self: 'filled in by the patient', carer: 'filled in by a carer' };
 

@@ -1,5 +1,5 @@
-import { createProfileFormSchema } from '../profileForm';
 import { buildProfileFields } from '@/test/builders';
+import { createProfileFormSchema } from '../profileForm';
 
 function parseForm(overrides, firstNight) {
   const schema = createProfileFormSchema({ todayDate: '2027-01-11', firstNight });

@@ -1,8 +1,8 @@
-import { getLinkQuestions } from '../accountLinking';
-import { deleteOrphanedToken, signOut } from '../session';
 import { deleteRecords } from '@/db/localEdits';
 import { startFakeServer } from '@/test/fakeServer';
 import { createTestDevice, EMAIL } from '@/test/testDevice';
+import { getLinkQuestions } from '../accountLinking';
+import { deleteOrphanedToken, signOut } from '../session';
 
 const OTHER_EMAIL = 'alex@example.com';
 

@@ -1,8 +1,6 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { deleteBackup, erasePhone, SignInRequiredError } from '../dataDeletion';
-import { signOut } from '../session';
 import { prepareDatabase } from '@/db/database';
 import { saveNightDraft } from '@/db/nightDrafts';
 import { seedDiary } from '@/dev/samples/seedDiary';
@@ -10,6 +8,8 @@ import { buildNightRecords, buildProfileFields } from '@/test/builders';
 import { startFakeServer } from '@/test/fakeServer';
 import { openSqliteConnection } from '@/test/sqliteConnection';
 import { createTestDevice, EMAIL } from '@/test/testDevice';
+import { deleteBackup, erasePhone, SignInRequiredError } from '../dataDeletion';
+import { signOut } from '../session';
 
 let server, directory, device;
 

@@ -1,10 +1,10 @@
-import { erasePhone } from '../dataDeletion';
 import { listAchievements } from '@/db/achievements';
 import { updateProfile } from '@/db/profiles';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { buildNightRecords, buildProfileFields } from '@/test/builders';
 import { startFakeServer } from '@/test/fakeServer';
 import { createTestDevice, EMAIL } from '@/test/testDevice';
+import { erasePhone } from '../dataDeletion';
 
 let server, device, profileId;
 

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
-import { buildCsv } from '../csv';
 import { nightRecordSchema } from '@/schemas/nightRecord';
 import { buildDose } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { buildDoseChangeDiary, buildExportDiary } from '@/test/exportDiaries';
+import { buildCsv } from '../csv';
 
 const parseRows = (diary) => Papa.parse(buildCsv(diary), { header: true }).data;
 const parseNight = (fields, profile) =>

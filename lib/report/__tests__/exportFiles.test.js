@@ -1,9 +1,9 @@
-import { buildCsvFile, buildPdfFile } from '../exportFiles';
-import { getSharedDiary } from '../sharedDiary';
 import { createDateFormats } from '@/lib/dateFormats';
 import { buildDose, EN_GB, EN_US } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { buildExportDiary } from '@/test/exportDiaries';
+import { buildCsvFile, buildPdfFile } from '../exportFiles';
+import { getSharedDiary } from '../sharedDiary';
 
 const buildPdf = (diary, locale = EN_GB) =>
   buildPdfFile(diary, { locale, dateFormats: createDateFormats(locale) });

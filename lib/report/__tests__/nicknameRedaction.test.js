@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { createNicknameRedactor } from '../nicknameRedaction';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
+import { createNicknameRedactor } from '../nicknameRedaction';
 
 it.each([
   ['any letter case', 'Sam', 'SAM, sam and Sam', '[name], [name] and [name]'],

@@ -1,8 +1,8 @@
-import { buildReport } from '../reportModel';
 import { createDateFormats } from '@/lib/dateFormats';
 import { buildDose, EN_GB, EN_US } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { buildDoseChangeDiary, buildExportDiary } from '@/test/exportDiaries';
+import { buildReport } from '../reportModel';
 
 const buildModel = (diary, locale = EN_GB) =>
   buildReport(diary, { locale, dateFormats: createDateFormats(locale) });

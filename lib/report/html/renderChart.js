@@ -1,6 +1,6 @@
-import { html } from './template';
 import { getBarLayout, hasAxisLabel, listBarLayers } from '@/lib/chartGeometry';
 import { DAYS_PER_WEEK } from '@/lib/plainDates';
+import { html } from './template';
 
 const WIDTH = 680;
 const AXIS_WIDTH = 14;

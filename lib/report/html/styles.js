@@ -3,9 +3,9 @@
  * that WebKit and Chromium both honour; table rows and flex items are not. Widths are relative,
  * because WebKit prints a CSS pixel at 0.8 pt and Chromium at 0.75 pt.
  */
+import colors from '@/constants/colors.json';
 import { PAGE_MARGIN } from '../paper';
 import { html } from './template';
-import colors from '@/constants/colors.json';
 
 const { light } = colors;
 
