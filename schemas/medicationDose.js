@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, syncedFields } from './fields';
 import { medicationSchema } from './medication';
 
-export const doseEntrySchema = z.object({
+const doseEntrySchema = z.object({
   medicationId: idSchema,
   medicationNameSnapshot: medicationSchema.shape.name,
   doseTextSnapshot: medicationSchema.shape.doseText,

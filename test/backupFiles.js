@@ -8,7 +8,7 @@ import { buildDose, buildNightRecords, buildProfileFields } from './builders';
 import { DESMOPRESSIN } from './diaries';
 import { createTestDatabase } from './testDatabase';
 
-export const SAVED_AT = new Date('2027-01-09T12:00:00.000Z');
+const SAVED_AT = new Date('2027-01-09T12:00:00.000Z');
 
 /** Three nights from 2027-01-05, each with a dose. */
 export const SMALL_DIARY = {
