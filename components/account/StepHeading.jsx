@@ -12,7 +12,7 @@ export function StepHeading({ icon, tone, title, message }) {
       <View className="pb-2">
         <IconChip icon={icon} tone={tone} isLarge />
       </View>
-      <Text role="heading" variant="figure" className="text-center">
+      <Text role="heading" variant="figure" maxFontSizeMultiplier={1.4} className="text-center">
         {title}
       </Text>
       <Text variant="secondary" className="max-w-full text-center">

@@ -1,7 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { Figure } from '@/components/charts/Figure';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDateFormats } from '@/context/LocaleContext';
 import { pluralize } from '@/lib/text';
 
@@ -10,8 +12,12 @@ const MIN_PAIR_WIDTH = 155;
 /** The figures wrap in pairs, so that a narrow screen shows two rows of two. */
 function FigurePair({ figures }) {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="shrink grow flex-row" style={{ flexBasis: MIN_PAIR_WIDTH * fontScale }}>
+    <View
+      className={twMerge('shrink grow flex-row', hasLargeText && 'gap-3')}
+      style={{ flexBasis: MIN_PAIR_WIDTH * fontScale }}
+    >
       {figures.map((figure) => (
         <View key={figure.label} className="flex-1">
           <Figure {...figure} />

@@ -15,7 +15,7 @@ export function EpisodesField({ control }) {
 
   return (
     <Field label={LABEL} errorMessage={fieldState.error?.message}>
-      <View className="-my-2">
+      <View className="-mt-2">
         <ThemedSlider
           maximumValue={MAX_WET_EPISODES}
           step={1}

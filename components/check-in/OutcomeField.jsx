@@ -43,7 +43,7 @@ export function OutcomeField({ control, isOptional }) {
                 )}
               >
                 <Icon as={NIGHT_STATE_STYLES[outcome].icon} color={color} size={28} />
-                <Text variant="heading" className={textClassName}>
+                <Text variant="heading" maxFontSizeMultiplier={1.6} className={textClassName}>
                   {OUTCOME_LABELS[outcome]}
                 </Text>
               </Pressable>

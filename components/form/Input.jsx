@@ -8,13 +8,14 @@ export function Input({ isInvalid = false, className, ...props }) {
 
   return (
     <TextInput
+      style={{ color: colors.foreground }}
       placeholderTextColor={colors.mutedForeground}
       selectionColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       // A line height would misplace the text of a one-line input on iOS, so only the size is set.
       className={twMerge(
-        'min-h-[52px] rounded-2xl border-2 bg-card px-4 py-3 font-body text-[16px] text-foreground',
+        'min-h-[52px] rounded-2xl border-2 bg-card px-4 py-3 font-body text-[16px]',
         isInvalid ? 'border-destructive' : 'border-border focus:border-primary',
         className,
       )}

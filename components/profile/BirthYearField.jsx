@@ -24,6 +24,7 @@ export function BirthYearField({ control }) {
             aria-label="Birth year"
             placeholder="Year"
             inputMode="numeric"
+            maxFontSizeMultiplier={1.6}
             value={value}
             onChangeText={onChange}
             isInvalid={Boolean(error)}

@@ -18,7 +18,7 @@ function AdherenceRow({ medication, percent, takenCount, nightCount, unansweredC
       <IconChip icon={Pill} tone="medication" />
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="label" className="shrink">
+          <Text variant="label" className="max-w-full">
             {medication.name}
           </Text>
           {hasNights && (

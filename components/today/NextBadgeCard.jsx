@@ -35,8 +35,8 @@ export function NextBadgeCard({ badge }) {
     >
       <BadgeArt code={code} size={54} />
       <View className="flex-1 gap-2">
-        <View className="flex-row items-center gap-2">
-          <Text variant="subheading" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="subheading" className="shrink grow">
             Next: {title}
           </Text>
           <Text variant="caption" className="font-label">

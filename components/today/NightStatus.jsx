@@ -6,6 +6,7 @@ import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { ENCOURAGEMENTS } from '@/constants/encouragements';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
@@ -25,6 +26,7 @@ function describeDetails({ wetEpisodes, wokeToToilet, doses }) {
 export function NightStatus({ nightRecord }) {
   const { nickname, completedBy } = useActiveProfile();
   const { formatNight } = useDateFormats();
+  const hasLargeText = useHasLargeText();
   const { nightDate, outcome } = nightRecord;
   const { className, icon, color } = NIGHT_STATE_STYLES[outcome];
   const subject = completedBy === 'self' ? 'Last night' : `${nickname}’s night`;
@@ -37,9 +39,11 @@ export function NightStatus({ nightRecord }) {
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className={twMerge('size-14 items-center justify-center rounded-2xl', className)}>
-          <Icon as={icon} color={color} size={30} />
-        </View>
+        {!hasLargeText && (
+          <View className={twMerge('size-14 items-center justify-center rounded-2xl', className)}>
+            <Icon as={icon} color={color} size={30} />
+          </View>
+        )}
         <View className="flex-1">
           <Text role="heading" variant="heading">
             {title}

@@ -21,21 +21,21 @@ export function TodayHeader() {
   const { nickname, completedBy } = useActiveProfile();
 
   return (
-    <View className="flex-row gap-2">
-      <View className="flex-1">
-        <Text variant="label" className="text-[15px]">
+    <View>
+      <View className="flex-row items-end gap-2">
+        <Text variant="label" maxFontSizeMultiplier={1.4} className="flex-1 text-[15px]">
           {formatDate(formatPlainDate(now), 'weekdayDayMonth')}
         </Text>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-          {completedBy === 'self' ? `${getGreeting(now)}, ${nickname}` : getGreeting(now)}
-        </Text>
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          className="-mr-1 -mt-3 bg-overlay-button"
+          onPress={() => router.navigate('/more/settings', { withAnchor: true })}
+        />
       </View>
-      <IconButton
-        icon={Settings}
-        label="Settings"
-        className="-mr-1 bg-overlay-button"
-        onPress={() => router.navigate('/more/settings', { withAnchor: true })}
-      />
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        {completedBy === 'self' ? `${getGreeting(now)}, ${nickname}` : getGreeting(now)}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 const TONES = {
   primary: { className: 'bg-primary-soft', color: 'primary' },
@@ -12,8 +13,15 @@ const TONES = {
   muted: { className: 'bg-muted', color: 'mutedForeground' },
 };
 
-/** @param {{ icon: import('react').ComponentType, tone?: keyof typeof TONES, isLarge?: boolean }} props */
+/**
+ * A small chip stands beside text, and gives up its width when that text is large.
+ *
+ * @param {{ icon: import('react').ComponentType, tone?: keyof typeof TONES, isLarge?: boolean }} props
+ */
 export function IconChip({ icon, tone = 'primary', isLarge = false }) {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText && !isLarge) return null;
+
   const { className, color } = TONES[tone];
   return (
     <View

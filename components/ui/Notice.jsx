@@ -6,6 +6,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useHasLargeText } from './useHasLargeText';
 
 const TONES = {
   info: { className: 'bg-primary-soft', color: 'primary', icon: Info },
@@ -20,13 +21,14 @@ const TONES = {
  */
 export function Notice({ message, tone = 'info', children }) {
   const colors = useThemeColors();
+  const hasLargeText = useHasLargeText();
   const { className, color, icon } = TONES[tone];
   useAnnouncement(tone === 'error' ? message : null);
 
   return (
     <View className={twMerge('gap-2 rounded-2xl p-3', className)}>
       <View className="flex-row gap-2">
-        <Icon as={icon} color={color} size={18} />
+        {!hasLargeText && <Icon as={icon} color={color} size={18} />}
         <Text
           role={tone === 'error' ? 'alert' : undefined}
           variant="caption"

@@ -13,6 +13,8 @@ export function ScrollContent({ footerHeight = 0, className, children, ...props 
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + KEYBOARD_GAP}
+      // A screen without controls can then be scrolled with a hardware keyboard.
+      focusable
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}

@@ -1,0 +1,14 @@
+import { renderHook } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
+
+it.each([
+  [320, 1, false],
+  [390, 1.5, false],
+  [320, 1.5, true],
+  [430, 2, true],
+])('at width %i and fontScale %d, useHasLargeText returns %s', (width, fontScale, expected) => {
+  Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
+
+  expect(renderHook(useHasLargeText).result.current).toBe(expected);
+});
