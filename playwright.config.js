@@ -19,7 +19,10 @@ module.exports = defineConfig({
     timezoneId: 'Europe/London',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'e2e', testDir: 'e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.js' },
+  ],
   webServer: PREVIEW_URL
     ? undefined
     : {

@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
-import { completeSetup, openApp, openTab, pressButton } from './support/app';
-import { EMAIL, listServerNights, requestCode, signIn, test } from './support/backup';
+import { completeSetup, openApp, openMoreScreen, pressButton } from './support/app';
+import { EMAIL, listServerNights, requestCode, signIn, test, verifyEmail } from './support/backup';
 
 const getDryHeading = (page) => page.getByRole('heading', { name: 'Last night was dry' });
-
-async function openSettings(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings,/);
-}
 
 async function setUpDiary(page) {
   await openApp(page);
@@ -37,7 +32,7 @@ test('acceptance check 10: a night saved offline syncs on reconnect', async ({
   await page.context().setOffline(true);
 
   await pressButton(page, 'Dry');
-  await openSettings(page);
+  await openMoreScreen(page, 'Settings');
   await expect(page.getByText('2 changes waiting')).toBeVisible();
   expect(await listServerNights(server)).toEqual([]);
 
@@ -56,7 +51,7 @@ test('acceptance check 12: Delete all data empties the phone and the server', as
   await pressButton(page, 'Dry');
   await expect.poll(() => listServerNights(server)).toHaveLength(1);
 
-  await openSettings(page);
+  await openMoreScreen(page, 'Settings');
   await pressButton(page, /^Delete all data/);
   await page.getByLabel('Type DELETE').fill('DELETE');
   await pressButton(page, 'Delete everything');
@@ -66,8 +61,7 @@ test('acceptance check 12: Delete all data empties the phone and the server', as
   await setUpDiary(page);
   await expect(page.getByText('No nights recorded yet.')).toBeVisible();
   await openApp(otherPage, '/sign-in');
-  await requestCode(otherPage);
-  await otherPage.getByLabel('6-digit code').fill(server.getLatestCode(EMAIL));
+  await verifyEmail(otherPage, server);
   await expect(otherPage.getByText(/has no diary yet/)).toBeVisible();
 });
 
@@ -102,8 +96,7 @@ test('joins a diary that a second phone began for the same person', async ({
   await expect(getDryHeading(otherPage)).toBeVisible();
 
   await openApp(otherPage, '/sign-in');
-  await requestCode(otherPage);
-  await otherPage.getByLabel('6-digit code').fill(server.getLatestCode(EMAIL));
+  await verifyEmail(otherPage, server);
   await otherPage.getByRole('radio', { name: /^Same person as Sam/ }).click();
   await pressButton(otherPage, 'Continue');
   await pressButton(otherPage, 'Done');

@@ -1,13 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { openApp, pressButton } from './support/app';
-
-/** Resolves to the path of the downloaded file. */
-async function saveBackupFile(page) {
-  const download = page.waitForEvent('download');
-  await pressButton(page, /^Save a backup file/);
-  return (await download).path();
-}
+import { chooseBackupFile, saveBackupFile } from './support/backupFiles';
 
 const readRecords = async (path) => JSON.parse(await readFile(path, 'utf8')).records;
 
@@ -19,9 +13,7 @@ test('restores two diaries, one of ten years, on a new phone', async ({ page, br
   const newPage = await browser.newPage();
   await openApp(newPage);
   await pressButton(newPage, 'Back up or restore a diary');
-  const fileChooser = newPage.waitForEvent('filechooser');
-  await pressButton(newPage, /^Choose a backup file/);
-  await (await fileChooser).setFiles(savedPath);
+  await chooseBackupFile(newPage, savedPath);
   await pressButton(newPage, 'Restore');
   await expect(newPage.getByRole('heading', { name: /^Good morning/ })).toBeVisible({
     timeout: 30_000,

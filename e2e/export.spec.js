@@ -1,24 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import Papa from 'papaparse';
-import { completeSetup, openApp, pickValue, pressButton } from './support/app';
-
-const selectOption = (page, name) => page.getByRole('radio', { name }).click();
-
-async function recordDryNights(page, nightCount) {
-  for (let index = 0; index < nightCount; index += 1) {
-    if (index > 0) await page.clock.fastForward('24:00:00');
-    await pressButton(page, 'Dry');
-    await expect(page.getByRole('heading', { name: 'Last night was dry' })).toBeVisible();
-  }
-}
+import {
+  completeSetup,
+  openApp,
+  openMoreScreen,
+  pickValue,
+  pressButton,
+  selectOption,
+} from './support/app';
+import { recordNights } from './support/diary';
 
 test('acceptance check 9: exports 30 nights as CSV without the nickname', async ({ page }) => {
   test.slow();
   await openApp(page);
   await completeSetup(page);
-  await recordDryNights(page, 30);
-  await pressButton(page, 'Export');
+  await recordNights(page, 'D'.repeat(30));
+  await openMoreScreen(page, 'Export');
   await selectOption(page, 'All time');
   await selectOption(page, 'CSV');
   await page.getByRole('switch', { name: 'Include nickname' }).click();

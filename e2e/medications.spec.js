@@ -1,21 +1,17 @@
 import { expect, test } from '@playwright/test';
 import { openApp, pickValue, pressButton } from './support/app';
-
-const LONG_NAME = 'Desmopressinacetate'.repeat(4).slice(0, 60);
+import { addMedication, LONG_MEDICATION_NAME } from './support/diary';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, '/more/medications?sample=child');
-  await pressButton(page, 'Add medication');
-  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('heading', { name: 'Add medication' })).toBeHidden();
+  await addMedication(page, LONG_MEDICATION_NAME);
 });
 
 test('wraps a 60-character name beside its menu at 320 pt', async ({ page }) => {
-  const name = page.getByText(LONG_NAME, { exact: true });
-  const menuButton = page.getByRole('button', { name: `Options for ${LONG_NAME}` });
+  const name = page.getByText(LONG_MEDICATION_NAME, { exact: true });
+  const menuButton = page.getByRole('button', { name: `Options for ${LONG_MEDICATION_NAME}` });
   await name.scrollIntoViewIfNeeded();
 
   await expect(menuButton).toBeInViewport({ ratio: 1 });

@@ -41,10 +41,14 @@ export async function requestCode(page, email = EMAIL) {
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
 }
 
+export async function verifyEmail(page, server, email = EMAIL) {
+  await requestCode(page, email);
+  await page.getByLabel('6-digit code').fill(server.getLatestCode(email));
+}
+
 /** Completes the open sign-in sheet, for a phone that is asked no question. */
 export async function signIn(page, server) {
-  await requestCode(page);
-  await page.getByLabel('6-digit code').fill(server.getLatestCode(EMAIL));
+  await verifyEmail(page, server);
   await pressButton(page, 'Done');
 }
 
