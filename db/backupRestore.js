@@ -6,7 +6,8 @@
  */
 import { reassignRecords } from '@/lib/reassignRecords';
 import { saveRecords } from './localEdits';
-import { listProfiles, updateProfile } from './profiles';
+import { mergeDuplicateMedications } from './medicationMerges';
+import { extendTreatmentStart, listProfiles } from './profiles';
 import { mergeUnsyncedRecords, reconcileDiaries } from './recordMerges';
 import { getRecordsById } from './recordTables';
 
@@ -58,9 +59,7 @@ async function restoreRecords(connection, recordType, records, now) {
 async function joinProfile(connection, { treatmentStart }, targetProfileId, now) {
   const target = (await listProfiles(connection)).find(({ id }) => id === targetProfileId);
   if (!target) throw new Error(`No profile has targetProfileId (${targetProfileId})`);
-  if (treatmentStart >= target.treatmentStart) return 0;
-  await updateProfile(connection, { id: targetProfileId, treatmentStart }, now);
-  return 1;
+  return (await extendTreatmentStart(connection, target, treatmentStart, now)) ? 1 : 0;
 }
 
 async function restoreDiary(connection, { profile, records }, targetProfileId, now) {
@@ -72,6 +71,9 @@ async function restoreDiary(connection, { profile, records }, targetProfileId, n
   for (const [recordType, typeRecords] of Object.entries(targetRecords)) {
     storedCount += await restoreRecords(connection, recordType, typeRecords, now);
   }
+  // If the file's entry were the one removed, a second restore would bring it back.
+  const preferredIds = listIds(records.medication);
+  await mergeDuplicateMedications(connection, { profileId: targetProfileId, preferredIds }, now);
   return storedCount;
 }
 

@@ -1,6 +1,8 @@
-import { clampDate, getDoseChangeLimits } from '@/lib/medicationPeriods';
+import { isMedicationActive } from '@/lib/doses';
 import { shiftPlainDate } from '@/lib/plainDates';
+import { adoptOrphanedDoses, listMedicationDoses, transferDoses } from './doseTransfers';
 import { createRecordId, deleteRecords, saveRecords } from './localEdits';
+import { replaceDraftMedicationId } from './nightDrafts';
 import { selectRecords } from './recordTables';
 
 export function listMedications(connection, profileId) {
@@ -12,36 +14,27 @@ export function listMedications(connection, profileId) {
   );
 }
 
-/** @returns {Promise<import('@/lib/medicationPeriods').DoseRange[]>} Deleted medications included. */
-function listDoseRanges(connection, profileId) {
-  return connection.getAllAsync(
-    `SELECT medicationId, MIN(nightDate) AS "from", MAX(nightDate) AS "to",
-       COALESCE(medications.name, MAX(medicationNameSnapshot)) AS name
-     FROM nightRecords
-     JOIN medicationDoses ON nightRecordId = nightRecords.id AND medicationDoses.deleted = 0
-     LEFT JOIN medications ON medications.id = medicationId AND medications.deleted = 0
-     WHERE nightRecords.profileId = ? AND nightRecords.deleted = 0
-     GROUP BY medicationId`,
-    [profileId],
+async function getLastDoseDate(connection, medicationId) {
+  const { lastDoseDate } = await connection.getFirstAsync(
+    `SELECT max(nightDate) AS lastDoseDate FROM medicationDoses
+     JOIN nightRecords ON nightRecords.id = nightRecordId AND nightRecords.deleted = 0
+     WHERE medicationId = ? AND medicationDoses.deleted = 0`,
+    [medicationId],
   );
+  return lastDoseDate;
 }
 
 /**
  * Everything that a medication's forms start from. `medication` is `undefined` unless the profile
- * has one with `id`, and `doseRange` unless it has doses.
+ * has one with `id`, and `lastDoseDate` is `null` unless it has doses.
  *
  * @typedef {Awaited<ReturnType<typeof getMedicationSource>>} MedicationSource
  */
 export async function getMedicationSource(connection, profileId, id) {
   const medications = await listMedications(connection, profileId);
-  const doseRanges = await listDoseRanges(connection, profileId);
-  return {
-    profileId,
-    medications,
-    doseRanges,
-    medication: medications.find((medication) => medication.id === id),
-    doseRange: doseRanges.find(({ medicationId }) => medicationId === id),
-  };
+  const medication = medications.find((candidate) => candidate.id === id);
+  const lastDoseDate = medication ? await getLastDoseDate(connection, id) : null;
+  return { profileId, medications, medication, lastDoseDate };
 }
 
 async function getMedication(connection, id) {
@@ -51,16 +44,19 @@ async function getMedication(connection, id) {
   return medication;
 }
 
-/** Resolves to the new id. */
+async function saveMedication(connection, medication, now) {
+  await saveRecords(connection, 'medication', [medication], now);
+  await adoptOrphanedDoses(connection, medication, now);
+}
+
 export async function createMedication(connection, fields, now) {
   const id = await createRecordId(connection);
-  await saveRecords(connection, 'medication', [{ externalRef: null, ...fields, id }], now);
-  return id;
+  await saveMedication(connection, { externalRef: null, ...fields, id }, now);
 }
 
 export async function updateMedication(connection, { id, ...changedFields }, now) {
   const medication = await getMedication(connection, id);
-  await saveRecords(connection, 'medication', [{ ...medication, ...changedFields }], now);
+  await saveMedication(connection, { ...medication, ...changedFields }, now);
 }
 
 /** Its doses stay, with their snapshots. */
@@ -68,29 +64,33 @@ export async function deleteMedication(connection, id, now) {
   await deleteRecords(connection, 'medication', [await getMedication(connection, id)], now);
 }
 
-/** Ends the medication on the night before `fromDate` and continues it as a new entry. */
+/**
+ * Ends the medication on the night before `fromDate` and continues it as a new entry. This is the
+ * one edit that changes snapshots: doses already saved from `fromDate` on take the new dose text.
+ */
 export async function changeDose(connection, { id, doseText, fromDate }, now) {
   const medication = await getMedication(connection, id);
-  const { doseRange } = await getMedicationSource(connection, medication.profileId, id);
-  // A sync can add a dose while the form is open.
-  const limits = getDoseChangeLimits(medication, doseRange);
-  if (!limits || clampDate(fromDate, limits) !== fromDate) {
-    throw new RangeError(`fromDate (${fromDate}) is outside the limits ${JSON.stringify(limits)}`);
+  const { startDate, endDate } = medication;
+  // A sync can change the dates while the form is open.
+  if (!isMedicationActive(medication, fromDate)) {
+    throw new RangeError(`fromDate (${fromDate}) must be from ${startDate} to ${endDate}`);
   }
+  const doses = await listMedicationDoses(connection, id, fromDate);
+  const changedDoses = doses.map((dose) => ({ ...dose, doseTextSnapshot: doseText }));
 
   // The old entry would be left with no night.
-  if (fromDate === medication.startDate) {
-    await updateMedication(connection, { id, doseText }, now);
+  if (fromDate === startDate) {
+    await saveRecords(connection, 'medication', [{ ...medication, doseText }], now);
+    await saveRecords(connection, 'medicationDose', changedDoses, now);
     return;
   }
 
-  await updateMedication(connection, { id, endDate: shiftPlainDate(fromDate, -1) }, now);
-  const newFields = { ...medication, doseText, startDate: fromDate };
-  const newId = await createMedication(connection, newFields, now);
-  // An evening draft holds its ticks by medication id.
-  await connection.runAsync(
-    `UPDATE nightDrafts SET draftJson = replace(draftJson, ?, ?)
-     WHERE profileId = ? AND nightDate >= ?`,
-    [id, newId, medication.profileId, fromDate],
-  );
+  const newId = await createRecordId(connection);
+  const entries = [
+    { ...medication, endDate: shiftPlainDate(fromDate, -1) },
+    { ...medication, id: newId, doseText, startDate: fromDate },
+  ];
+  await saveRecords(connection, 'medication', entries, now);
+  await transferDoses(connection, changedDoses, newId, now);
+  await replaceDraftMedicationId(connection, { oldId: id, newId, fromDate });
 }

@@ -1,10 +1,11 @@
 /**
- * What was noted on the evening of a night that has no outcome yet. A draft is never synced.
+ * What was noted about a night that has no outcome yet. A draft is never synced.
  *
  * @typedef {object} NightDraft
  * @property {number | null} fluidsMl
  * @property {string | null} lastDrinkTime
  * @property {string} note
+ * @property {boolean} wokeToToilet
  * @property {string[]} takenMedicationIds
  */
 
@@ -29,4 +30,25 @@ export async function deleteNightDraft(connection, profileId, nightDate) {
     profileId,
     nightDate,
   ]);
+}
+
+export async function deleteProfileDrafts(connection, profileId) {
+  await connection.runAsync('DELETE FROM nightDrafts WHERE profileId = ?', [profileId]);
+}
+
+/** Where both profiles have a draft of one night, the target's is kept. */
+export async function moveNightDrafts(connection, sourceProfileId, targetProfileId) {
+  await connection.runAsync('UPDATE OR IGNORE nightDrafts SET profileId = ? WHERE profileId = ?', [
+    targetProfileId,
+    sourceProfileId,
+  ]);
+  await deleteProfileDrafts(connection, sourceProfileId);
+}
+
+/** Moves a medication's ticks to its successor, optionally only from the night `fromDate` on. */
+export async function replaceDraftMedicationId(connection, { oldId, newId, fromDate = '' }) {
+  await connection.runAsync(
+    'UPDATE nightDrafts SET draftJson = replace(draftJson, ?, ?) WHERE nightDate >= ?',
+    [oldId, newId, fromDate],
+  );
 }

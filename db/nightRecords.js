@@ -46,3 +46,36 @@ export async function getNightRecord(connection, profileId, nightDate) {
   const [nightRecord] = await listNightRecords(connection, profileId, range);
   return nightRecord ?? null;
 }
+
+/** Resolves to `null` for a diary without records. */
+export async function getFirstNightDate(connection, profileId) {
+  const { firstNightDate } = await connection.getFirstAsync(
+    'SELECT min(nightDate) AS firstNightDate FROM nightRecords WHERE profileId = ? AND deleted = 0',
+    [profileId],
+  );
+  return firstNightDate;
+}
+
+/** Counts the recorded nights of every diary, as the measure of a restore's progress. */
+export async function countNightRecords(connection) {
+  const row = await connection.getFirstAsync(
+    'SELECT count(*) AS nightCount FROM nightRecords WHERE deleted = 0',
+    [],
+  );
+  return row.nightCount;
+}
+
+/**
+ * Which nights of `range` are recorded, in every diary. Listing the profile ids lets SQLite seek in
+ * the `nightOutcomes` index instead of scanning the history.
+ *
+ * @returns {Promise<import('@/lib/reminders').RecordedNight[]>}
+ */
+export function listRecordedNights(connection, { from, to }) {
+  return connection.getAllAsync(
+    `SELECT profileId, nightDate FROM nightRecords
+     WHERE profileId IN (SELECT id FROM profiles WHERE deleted = 0)
+       AND deleted = 0 AND nightDate BETWEEN ? AND ?`,
+    [from, to],
+  );
+}

@@ -1,5 +1,6 @@
 import { reassignRecords } from '@/lib/reassignRecords';
-import { DIARY_CONDITIONS, setActiveProfile, updateProfile } from './profiles';
+import { moveNightDrafts } from './nightDrafts';
+import { DIARY_CONDITIONS, extendTreatmentStart, setActiveProfile } from './profiles';
 import { mergeUnsyncedRecords } from './recordMerges';
 import { getRecordsById, RECORD_TABLES, selectRecords } from './recordTables';
 import { getSetting } from './settings';
@@ -17,15 +18,6 @@ async function extractDiary(connection, profileId) {
   return records;
 }
 
-/** Where both profiles have a draft of one night, the target's is kept. */
-async function moveNightDrafts(connection, sourceProfileId, targetProfileId) {
-  await connection.runAsync('UPDATE OR IGNORE nightDrafts SET profileId = ? WHERE profileId = ?', [
-    targetProfileId,
-    sourceProfileId,
-  ]);
-  await connection.runAsync('DELETE FROM nightDrafts WHERE profileId = ?', [sourceProfileId]);
-}
-
 /**
  * Joins two stored profiles of one person: the source's records and drafts move to the target,
  * which takes the earlier `treatmentStart`. The source leaves no tombstone, so it must be a
@@ -41,9 +33,7 @@ export async function moveProfile(connection, { sourceProfileId, targetProfileId
   }
   await moveNightDrafts(connection, sourceProfileId, targetProfileId);
 
-  if (treatmentStart < profiles.get(targetProfileId).treatmentStart) {
-    await updateProfile(connection, { id: targetProfileId, treatmentStart }, now);
-  }
+  await extendTreatmentStart(connection, profiles.get(targetProfileId), treatmentStart, now);
   if ((await getSetting(connection, 'activeProfileId')) === sourceProfileId) {
     await setActiveProfile(connection, targetProfileId);
   }

@@ -1,5 +1,6 @@
 import { DEFAULT_REMINDER_TIME } from '@/schemas/profile';
 import { createRecordId, deleteRecords, saveRecords } from './localEdits';
+import { deleteProfileDrafts } from './nightDrafts';
 import { selectRecords } from './recordTables';
 import { getSetting, setSetting } from './settings';
 
@@ -49,6 +50,13 @@ export async function updateProfile(connection, { id, ...changedFields }, now) {
   await saveRecords(connection, 'profile', [{ ...profile, ...changedFields }], now);
 }
 
+/** Moves `treatmentStart` back to `date` if that is earlier, and resolves to whether it did. */
+export async function extendTreatmentStart(connection, { id, treatmentStart }, date, now) {
+  if (date >= treatmentStart) return false;
+  await updateProfile(connection, { id, treatmentStart: date }, now);
+  return true;
+}
+
 /** Turns a profile and all of its records into tombstones, and deletes its drafts. */
 export async function removeDiary(connection, profileId, now) {
   const conditions = { ...DIARY_CONDITIONS, profile: 'id = ?' };
@@ -57,5 +65,5 @@ export async function removeDiary(connection, profileId, now) {
     const records = await selectRecords(connection, recordType, clause, [profileId]);
     await deleteRecords(connection, recordType, records, now);
   }
-  await connection.runAsync('DELETE FROM nightDrafts WHERE profileId = ?', [profileId]);
+  await deleteProfileDrafts(connection, profileId);
 }

@@ -1,7 +1,9 @@
 /** Merges records that were written elsewhere: the latest `updatedAt` wins, and is kept as it is. */
 import { unlockAchievements } from './achievements';
 import { getUnsyncedState } from './localEdits';
-import { listProfiles, updateProfile } from './profiles';
+import { mergeDuplicateMedications } from './medicationMerges';
+import { getFirstNightDate } from './nightRecords';
+import { extendTreatmentStart, listProfiles } from './profiles';
 import { getRecordsById, putRecords } from './recordTables';
 
 async function mergeRecords(connection, recordType, records, { syncState, shouldReplace }) {
@@ -41,18 +43,14 @@ export async function mergeUnsyncedRecords(connection, recordType, records) {
 }
 
 /**
- * Restores, after a merge, what a check-in guarantees: no night precedes `treatmentStart`, where
- * no screen would show it, and each badge that the history earns is unlocked.
+ * Restores, after a merge, what the forms guarantee: no night precedes `treatmentStart`, where no
+ * screen would show it, no medication is listed twice, and each earned badge is unlocked.
  */
 export async function reconcileDiaries(connection, now) {
-  for (const { id, treatmentStart } of await listProfiles(connection)) {
-    const { firstNightDate } = await connection.getFirstAsync(
-      'SELECT min(nightDate) AS firstNightDate FROM nightRecords WHERE profileId = ? AND deleted = 0',
-      [id],
-    );
-    if (firstNightDate !== null && firstNightDate < treatmentStart) {
-      await updateProfile(connection, { id, treatmentStart: firstNightDate }, now);
-    }
-    await unlockAchievements(connection, id, now);
+  for (const profile of await listProfiles(connection)) {
+    const firstNightDate = await getFirstNightDate(connection, profile.id);
+    if (firstNightDate) await extendTreatmentStart(connection, profile, firstNightDate, now);
+    await mergeDuplicateMedications(connection, { profileId: profile.id }, now);
+    await unlockAchievements(connection, profile.id, now);
   }
 }

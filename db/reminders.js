@@ -1,6 +1,6 @@
 import { getReminderRange, getReminderTarget } from '@/lib/reminders';
+import { listRecordedNights } from './nightRecords';
 import { getProfileSelection, listProfiles, setActiveProfile } from './profiles';
-import { listRecordedNights } from './recordedNights';
 import { getSetting, setSetting } from './settings';
 
 /** The argument of `buildReminderSchedule`. */

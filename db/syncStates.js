@@ -31,12 +31,3 @@ export async function markAllRecordsPending(connection) {
     await connection.runAsync(`UPDATE ${name} SET syncState = 'pending'`, []);
   }
 }
-
-/** Counts the recorded nights of every diary, as the measure of a restore's progress. */
-export async function countNightRecords(connection) {
-  const row = await connection.getFirstAsync(
-    'SELECT count(*) AS nightCount FROM nightRecords WHERE deleted = 0',
-    [],
-  );
-  return row.nightCount;
-}

@@ -1,7 +1,7 @@
 import { getAllowedBaseUrl } from '@/api/baseUrl';
 import { useAdapters } from '@/context/AdaptersContext';
 import { getBackupStatus } from '@/db/account';
-import { countNightRecords } from '@/db/syncStates';
+import { countNightRecords } from '@/db/nightRecords';
 import { useDiaryQuery } from './useDiaryQuery';
 
 export const BACKUP_STATUS_KEY = ['backupStatus'];

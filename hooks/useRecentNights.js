@@ -1,5 +1,5 @@
 import { useNow } from '@/context/ClockContext';
-import { listRecordedNights } from '@/db/recordedNights';
+import { listRecordedNights } from '@/db/nightRecords';
 import { getReminderRange } from '@/lib/reminders';
 import { useDiaryQuery } from './useDiaryQuery';
 

@@ -52,19 +52,20 @@ export function listAdherence(nightRecords, medications, range) {
     }));
 }
 
-/** Splits nights by their snapshots. A night without a dose goes by `medication` as it is now. */
+/**
+ * Splits nights by their dose text, under the latest name. A night without a dose goes by
+ * `medication` as it is now.
+ */
 function buildSnapshotRows(nights, medication) {
-  const groups = new Map();
+  const nightsByDoseText = new Map();
   for (const night of nights) {
-    const name = night.dose?.medicationNameSnapshot ?? medication.name;
     const doseText = night.dose?.doseTextSnapshot ?? medication.doseText;
-    const key = JSON.stringify([name, doseText]);
-    if (!groups.has(key)) groups.set(key, { name, doseText, groupNights: [] });
-    groups.get(key).groupNights.push(night);
+    if (!nightsByDoseText.has(doseText)) nightsByDoseText.set(doseText, []);
+    nightsByDoseText.get(doseText).push(night);
   }
-  return [...groups.values()].map(({ name, doseText, groupNights }) => ({
+  return [...nightsByDoseText].map(([doseText, groupNights]) => ({
     medication,
-    name,
+    name: groupNights.at(-1).dose?.medicationNameSnapshot ?? medication.name,
     doseText,
     from: groupNights[0].nightDate,
     to: groupNights.at(-1).nightDate,

@@ -37,9 +37,10 @@ export function createDateFormats({ languageTag, uses24HourClock }) {
   const formatters = {};
 
   /** @param {keyof typeof DATE_STYLES} style */
-  function formatDate(plainDate, style) {
+  function formatDate(plainDate, style = 'dateShort') {
     formatters[style] ??= new Intl.DateTimeFormat(languageTag, {
       ...styles[style],
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
     return formatters[style].format(new Date(plainDate));

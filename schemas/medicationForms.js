@@ -1,6 +1,6 @@
 /** `formatDay` turns a plain date into the text of an error message. */
 import * as z from 'zod';
-import { findOverlappingPeriod } from '@/lib/medicationPeriods';
+import { findOverlappingMedication } from '@/lib/medicationPeriods';
 import { plainDateSchema } from './fields';
 import { medicationSchema } from './medication';
 
@@ -19,29 +19,22 @@ export function createMedicationFormSchema(source, formatDay) {
     .superRefine((fields, context) => {
       const addError = (name, message) =>
         context.addIssue({ code: 'custom', path: [name], message });
-      const period = findOverlappingPeriod(fields, source);
+      const other = findOverlappingMedication(fields, source);
       if (fields.endDate !== null && fields.endDate < fields.startDate) {
         addError('endDate', END_BEFORE_START_MESSAGE);
-      } else if (period) {
-        const fieldName = fields.startDate < period.startDate ? 'endDate' : 'startDate';
-        addError(fieldName, describeOverlap(period, formatDay));
+      } else if (other) {
+        const fieldName = fields.startDate < other.startDate ? 'endDate' : 'startDate';
+        addError(fieldName, describeOverlap(other, formatDay));
       }
     });
 }
 
-/** @param {import('@/db/medications').MedicationSource} source */
-export function createDoseChangeFormSchema({ medication, doseRange }, formatDay) {
-  const { doseText, startDate, endDate } = medication;
-
+export function createDoseChangeFormSchema({ doseText, startDate, endDate }, formatDay) {
   return z.object({
     doseText: medicationSchema.shape.doseText
       .min(1, 'Enter the new dose')
       .refine((text) => text !== doseText, 'That is the same as the current dose'),
     fromDate: plainDateSchema
-      .refine((date) => !doseRange || date > doseRange.to, {
-        error: () =>
-          `Check-ins up to ${formatDay(doseRange.to)} already have the current dose. Choose a later night.`,
-      })
       .refine((date) => date >= startDate, {
         error: () =>
           `This medication starts on ${formatDay(startDate)}. Choose that night or a later one.`,

@@ -17,7 +17,7 @@ import { TIME_OF_DAY_LABELS } from '@/constants/nightLabels';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useCreateMedication, useUpdateMedication } from '@/hooks/useMedications';
-import { getTonightDate } from '@/lib/nightDates';
+import { getUpcomingNightDate } from '@/lib/nightDates';
 import { getLaterDate } from '@/lib/plainDates';
 import { createMedicationFormSchema } from '@/schemas/medicationForms';
 import { DoseField } from './DoseField';
@@ -41,22 +41,24 @@ function RecordedDose({ medication: { id, doseText } }) {
   );
 }
 
-/** @param {{ source: import('@/db/medications').MedicationSource }} props */
-export function MedicationForm({ source }) {
-  const { profileId, medication, doseRange } = source;
-  const tonightDate = getTonightDate(useNow());
+/**
+ * @param {object} props
+ * @param {import('@/db/medications').MedicationSource} props.source
+ * @param {object} [props.template] The medication whose name, dose and time of day prefill the form.
+ */
+export function MedicationForm({ source, template = source.medication }) {
+  const { profileId, medication, lastDoseDate } = source;
+  const upcomingNightDate = getUpcomingNightDate(useNow());
   const { formatDate } = useDateFormats();
   const creation = useCreateMedication();
   const update = useUpdateMedication();
   const form = useForm({
-    resolver: zodResolver(
-      createMedicationFormSchema(source, (date) => formatDate(date, 'dateShort')),
-    ),
+    resolver: zodResolver(createMedicationFormSchema(source, formatDate)),
     defaultValues: {
-      name: medication?.name ?? '',
-      doseText: medication?.doseText ?? '',
-      timeOfDay: medication?.timeOfDay ?? 'bedtime',
-      startDate: medication?.startDate ?? tonightDate,
+      name: template?.name ?? '',
+      doseText: template?.doseText ?? '',
+      timeOfDay: template?.timeOfDay ?? 'bedtime',
+      startDate: medication?.startDate ?? upcomingNightDate,
       endDate: medication?.endDate ?? null,
     },
   });
@@ -78,7 +80,7 @@ export function MedicationForm({ source }) {
     >
       <Card className="gap-4">
         <NameField form={form} />
-        {doseRange ? (
+        {lastDoseDate ? (
           <RecordedDose medication={medication} />
         ) : (
           <DoseField control={control} label="Dose (optional)" />
@@ -106,7 +108,7 @@ export function MedicationForm({ source }) {
           tone="accent"
           title="End date"
           emptyCaption="Optional"
-          suggestedValue={getLaterDate(startDate, tonightDate)}
+          suggestedValue={getLaterDate(startDate, upcomingNightDate)}
         />
       </RowGroup>
     </FormSheet>

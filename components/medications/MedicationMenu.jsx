@@ -1,12 +1,18 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
-import { openDoseChangeForm, openMedicationForm, openStopForm } from './openMedicationSheets';
+import {
+  openDoseChangeForm,
+  openMedicationForm,
+  openRestartForm,
+  openStopForm,
+} from './openMedicationSheets';
 
 export function MedicationMenu({ medication, status, onDelete, onClose }) {
   function openSheet(openForm) {
@@ -30,6 +36,15 @@ export function MedicationMenu({ medication, status, onDelete, onClose }) {
             title="Change dose"
             caption="Earlier nights keep the old dose"
             onPress={() => openSheet(openDoseChangeForm)}
+          />
+        )}
+        {status === 'stopped' && (
+          <Row
+            icon={RotateCcw}
+            tone="medication"
+            title="Start again"
+            caption="The pause is left out of the figures"
+            onPress={() => openSheet(openRestartForm)}
           />
         )}
         {status === 'active' && (

@@ -15,16 +15,14 @@ import { MedicineNotice } from './MedicineNotice';
 import { NightField } from './NightField';
 
 /** @param {{ source: import('@/db/medications').MedicationSource }} props */
-export function StopMedicationForm({ source: { medication, doseRange } }) {
+export function StopMedicationForm({ source: { medication, lastDoseDate } }) {
   const lastNightDate = getLastNightDate(useNow());
   const { formatDate } = useDateFormats();
   const update = useUpdateMedication();
   const limits = { min: medication.startDate, max: medication.endDate };
-  const latestDate = getLaterDate(lastNightDate, doseRange?.to ?? lastNightDate);
+  const latestDate = getLaterDate(lastNightDate, lastDoseDate ?? lastNightDate);
   const form = useForm({
-    resolver: zodResolver(
-      createStopFormSchema(medication, (date) => formatDate(date, 'dateShort')),
-    ),
+    resolver: zodResolver(createStopFormSchema(medication, formatDate)),
     defaultValues: { endDate: clampDate(latestDate, limits) },
   });
 

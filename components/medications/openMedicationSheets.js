@@ -12,3 +12,7 @@ export function openDoseChangeForm(id) {
 export function openStopForm(id) {
   router.navigate({ pathname: '/stop-medication', params: { id } });
 }
+
+export function openRestartForm(id) {
+  router.navigate({ pathname: '/restart-medication', params: { id } });
+}

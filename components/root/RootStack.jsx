@@ -28,6 +28,7 @@ export function RootStack() {
           <Stack.Screen name="add-diary" />
           <Stack.Screen name="medication" />
           <Stack.Screen name="change-dose" />
+          <Stack.Screen name="restart-medication" />
           <Stack.Screen name="stop-medication" />
         </Stack.Protected>
         <Stack.Protected guard={!hasProfile}>

@@ -12,7 +12,7 @@ function formatDates(row, rows, { formatDate, formatRange }) {
   const { medication } = row;
   const isUnchanged = rows
     .filter((otherRow) => otherRow.medication === medication)
-    .every(({ name, doseText }) => name === medication?.name && doseText === medication.doseText);
+    .every(({ doseText }) => doseText === medication?.doseText);
   if (!isUnchanged) return formatRange(row, 'dateShort');
   const { startDate, endDate } = medication;
   return endDate === null

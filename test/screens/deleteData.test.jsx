@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { countNightRecords } from '@/db/syncStates';
+import { countNightRecords } from '@/db/nightRecords';
 import { buildNightRecords } from '@/test/builders';
 import { startFakeServer } from '@/test/fakeServer';
 import { enterText, press } from '@/test/renderApp';

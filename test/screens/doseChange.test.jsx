@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
-import { buildMedicatedDiaries, chooseMenuAction, pickDate } from '@/test/medications';
+import {
+  buildMedicatedDiaries,
+  chooseMenuAction,
+  pickDate,
+  readMedications,
+} from '@/test/medications';
 import { enterText, press, renderApp, waitUntilSettled } from '@/test/renderApp';
 
 const url = '/more/medications';
@@ -40,7 +45,6 @@ it('lists only the new dose on its first night', async () => {
 });
 
 it.each([
-  ['has the old dose', diaries, '2027-01-07', /^Check-ins up to 7 Jan 2027 already have/],
   [
     'precedes the start date',
     buildMedicatedDiaries('2027-01-01', ''),
@@ -69,15 +73,30 @@ it('refuses an unchanged dose', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That is the same as the current dose');
 });
 
-it('explains that a medication recorded up to its end date has no night to change', async () => {
-  await renderApp({
-    url,
-    diaries: buildMedicatedDiaries('2027-01-11', 'T', { endDate: '2027-01-11' }),
-  });
-
+it('says that a backdated change alters saved check-ins', async () => {
+  await renderApp({ url, diaries });
   await chooseMenuAction('Change dose');
 
-  expect(screen.getByText('There are no nights left to change')).toBeOnTheScreen();
+  await pickDate('First night of the new dose', '2027-01-06');
+
+  expect(
+    screen.getByText(/already saved from 6 Jan 2027 on will show the new dose/),
+  ).toBeOnTheScreen();
+});
+
+it('starts a stopped medication again as a new entry', async () => {
+  const app = await renderApp({
+    url,
+    diaries: buildMedicatedDiaries('2027-01-01', 'TT', { endDate: '2027-01-02' }),
+  });
+  await chooseMenuAction('Start again');
+
+  await press('Save');
+
+  expect(await readMedications(app)).toMatchObject([
+    { endDate: '2027-01-02' },
+    { name: 'Desmopressin', doseText: '120 mcg', startDate: '2027-01-11', endDate: null },
+  ]);
 });
 
 it('refuses to extend the old entry over the new one', async () => {
