@@ -16,13 +16,16 @@ import { markAllRecordsPending } from '@/db/syncStates';
 
 const isOtherAccount = (account, accountId) => account !== null && account.id !== accountId;
 
-/** A diary that was removed on this phone is about to be removed from the account too. */
-async function listSurvivingProfiles(connection, accountProfiles) {
+/**
+ * The account's profiles that a local one can be joined with. One that this phone holds is another
+ * person, and one that was removed here is about to be removed from the account too.
+ */
+async function listCandidateProfiles(connection, accountProfiles) {
   const ids = accountProfiles.map(({ id }) => id);
   const localProfiles = await getRecordsById(connection, 'profile', ids);
   return accountProfiles.filter(({ id, updatedAt }) => {
     const localProfile = localProfiles.get(id);
-    return !(localProfile?.deleted && localProfile.updatedAt > updatedAt);
+    return !localProfile || (localProfile.deleted && localProfile.updatedAt <= updatedAt);
   });
 }
 
@@ -40,7 +43,7 @@ async function holdsOnlyForeignTombstones(connection, accountId) {
 export async function getLinkQuestions(connection, { accountId, profiles }) {
   const { account, unsyncedCount } = await getBackupStatus(connection);
   const localProfiles = await listProfiles(connection);
-  const candidateProfiles = await listSurvivingProfiles(connection, profiles);
+  const candidateProfiles = await listCandidateProfiles(connection, profiles);
   const isUnmatched = (localProfile) => !profiles.some(({ id }) => id === localProfile.id);
   return {
     accountSwitch:

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLinkAccount, useRevokeToken } from '@/hooks/useAccountMutations';
+import { findUnansweredQuestion } from '@/lib/profileMatching';
 import { AccountSheet } from './AccountSheet';
 import { AccountSwitchQuestion } from './AccountSwitchQuestion';
 import { SamePersonQuestion } from './SamePersonQuestion';
@@ -20,21 +21,24 @@ export function LinkStep({ credentials, questions }) {
   const { mutate: linkAccount, isError } = useLinkAccount();
   const revocation = useRevokeToken();
 
-  const openProfile = answers.shouldKeepDiaries
-    ? unmatchedProfiles.find(({ id }) => !(id in answers.targetProfileIds))
-    : undefined;
-  const isAnswered = answers.shouldKeepDiaries !== null && !openProfile;
+  const question =
+    answers.shouldKeepDiaries &&
+    findUnansweredQuestion(unmatchedProfiles, candidateProfiles, answers.targetProfileIds);
+  const isAnswered = answers.shouldKeepDiaries !== null && !question;
 
   useEffect(() => {
     if (isAnswered) linkAccount({ credentials, answers });
   }, [isAnswered, credentials, answers, linkAccount]);
 
   function answerSamePerson(targetProfileId) {
-    const targetProfileIds = { ...answers.targetProfileIds, [openProfile.id]: targetProfileId };
+    const targetProfileIds = {
+      ...answers.targetProfileIds,
+      [question.profile.id]: targetProfileId,
+    };
     setAnswers({ ...answers, targetProfileIds });
   }
 
-  function cancel() {
+  function cancelSignIn() {
     revocation.mutate(credentials.token);
     setIsCancelled(true);
   }
@@ -48,15 +52,14 @@ export function LinkStep({ credentials, questions }) {
           onAnswer={(shouldKeepDiaries) => setAnswers({ ...answers, shouldKeepDiaries })}
         />
       )}
-      {openProfile && (
+      {question && (
         <SamePersonQuestion
-          profile={openProfile}
-          candidateProfiles={candidateProfiles}
-          message={`This phone has a diary for ${openProfile.nickname} that is not in your account yet.`}
+          {...question}
+          message={`This phone has a diary for ${question.profile.nickname} that is not in your account yet.`}
           onAnswer={answerSamePerson}
         />
       )}
-      {!isAnswered && <Button label="Cancel" variant="plain" onPress={cancel} />}
+      {!isAnswered && <Button label="Cancel" variant="plain" onPress={cancelSignIn} />}
       {isAnswered && (
         <View className="grow justify-center pb-16">
           {isError ? (

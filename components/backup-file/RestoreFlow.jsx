@@ -4,7 +4,7 @@ import { TransferMessage } from '@/components/account/TransferMessage';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/ToastHost';
 import { useRestoreDiaries } from '@/hooks/useBackupFile';
-import { findOpenQuestion } from '@/lib/backupFile/diaries';
+import { findUnansweredQuestion } from '@/lib/profileMatching';
 import { PreviewStep } from './PreviewStep';
 import { getRestoredTitle, RestoredStep } from './RestoredStep';
 import { RestoreSheet } from './RestoreSheet';
@@ -12,6 +12,7 @@ import { RestoreSheet } from './RestoreSheet';
 /** Shows a validated file, asks each open question, then restores. Until then nothing is written. */
 export function RestoreFlow({ backup, onChooseFile }) {
   const { diaries, localProfiles } = backup;
+  const fileProfiles = diaries.map(({ profile }) => profile);
   const [question, setQuestion] = useState(null);
   const restore = useRestoreDiaries(() => {
     // A restore from Welcome opens Today at once, so a toast replaces the last step.
@@ -19,9 +20,9 @@ export function RestoreFlow({ backup, onChooseFile }) {
   });
 
   function askOrRestore(targetProfileIds) {
-    const openQuestion = findOpenQuestion(diaries, localProfiles, targetProfileIds);
-    setQuestion(openQuestion && { ...openQuestion, targetProfileIds });
-    if (!openQuestion) restore.submit({ diaries, targetProfileIds });
+    const nextQuestion = findUnansweredQuestion(fileProfiles, localProfiles, targetProfileIds);
+    setQuestion(nextQuestion && { ...nextQuestion, targetProfileIds });
+    if (!nextQuestion) restore.submit({ diaries, targetProfileIds });
   }
 
   if (restore.isSuccess) return <RestoredStep backup={backup} storedCount={restore.data} />;
@@ -49,7 +50,9 @@ export function RestoreFlow({ backup, onChooseFile }) {
   return (
     <PreviewStep
       backup={backup}
-      hasQuestion={findOpenQuestion(diaries, localProfiles, backup.targetProfileIds) !== null}
+      hasQuestion={
+        findUnansweredQuestion(fileProfiles, localProfiles, backup.targetProfileIds) !== null
+      }
       hasFailed={restore.isError}
       onConfirm={() => askOrRestore(backup.targetProfileIds)}
       onChooseFile={onChooseFile}

@@ -38,18 +38,3 @@ export function summarizeDiary({ records: { nightRecord, medication, achievement
     badgeCount: new Set(achievement.map(({ code }) => code)).size,
   };
 }
-
-/**
- * The next "same person or someone else?" question, or `null`. Two diaries of one file are two
- * people, so a local profile that is already a target is no candidate.
- *
- * @param {Diary[]} diaries
- */
-export function findOpenQuestion(diaries, localProfiles, targetProfileIds) {
-  const diary = diaries.find(({ profile }) => !(profile.id in targetProfileIds));
-  const assignedIds = Object.values(targetProfileIds);
-  const candidateProfiles = localProfiles.filter(({ id }) => !assignedIds.includes(id));
-  return diary && candidateProfiles.length > 0
-    ? { profile: diary.profile, candidateProfiles }
-    : null;
-}
