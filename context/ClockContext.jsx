@@ -1,7 +1,6 @@
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
 import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { getMillisecondsToNextHour } from '@/lib/nightDates';
 
 const ClockContext = createContext(null);
 
@@ -11,7 +10,7 @@ export function ClockProvider({ children }) {
 
   useEffect(() => {
     const updateNow = () => setNow(new Date());
-    const timer = setTimeout(updateNow, addHours(startOfHour(now), 1) - Date.now());
+    const timer = setTimeout(updateNow, getMillisecondsToNextHour(now));
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') updateNow();
     });

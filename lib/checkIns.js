@@ -55,9 +55,8 @@ export function buildCheckIn(source, { takenMedicationIds, ...answers }) {
 }
 
 /** The argument of `saveNightDraft`. */
-export function buildNightDraft(
-  { profileId, nightDate },
-  { fluidsMl, lastDrinkTime, note, takenMedicationIds },
-) {
-  return { profileId, nightDate, draft: { fluidsMl, lastDrinkTime, note, takenMedicationIds } };
+export function buildNightDraft({ profileId, nightDate }, answers) {
+  const { fluidsMl, lastDrinkTime, note, wokeToToilet, takenMedicationIds } = answers;
+  const draft = { fluidsMl, lastDrinkTime, note, wokeToToilet, takenMedicationIds };
+  return { profileId, nightDate, draft };
 }

@@ -17,7 +17,7 @@ export function getStatsRange(nightCount, { treatmentStart, endDate }) {
  * What Stats shows of a range. Nights before the treatment start stay in `unrecordedCount`, but
  * `preTreatmentCount` says how many they are and `weeklyBars` leaves them out.
  *
- * @param {object[]} options.nightRecords The range's records, each with its `doses`.
+ * @param {object[]} options.nightRecords The range's nights, as `listNightSummaries` returns them.
  */
 export function summarizeStats({ nightRecords, medications, range, treatmentStart, firstWeekday }) {
   const period = summarizePeriod(nightRecords, range);
@@ -28,7 +28,7 @@ export function summarizeStats({ nightRecords, medications, range, treatmentStar
     preTreatmentCount:
       period.unrecordedCount - countOutcomes(nightRecords, treatmentRange).unrecordedCount,
     weeklyBars: listWeeklyBars(nightRecords, treatmentRange, firstWeekday),
-    progress: compareProgress(nightRecords, range),
+    progress: compareProgress(nightRecords, treatmentRange),
     adherence: listAdherence(nightRecords, medications, range),
   };
 }

@@ -34,8 +34,8 @@ export function CheckInForm({ initialSource, carriedAnswers, isNightRecorded, on
   const [unconfirmedNightDate, setUnconfirmedNightDate] = useState(null);
 
   const initialAnswers = getInitialAnswers(source);
-  // The form shows the alarm as a switch, so saving it switched off answers "no".
-  if (usesAlarm) initialAnswers.alarmTriggered ??= false;
+  // A new record takes the switch as it is shown; an edit leaves an unanswered alarm unanswered.
+  if (usesAlarm && !source.nightRecord) initialAnswers.alarmTriggered = false;
   const { control, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(createCheckInFormSchema({ canSaveDraft })),
     defaultValues: { ...initialAnswers, ...carriedAnswers },
@@ -53,13 +53,14 @@ export function CheckInForm({ initialSource, carriedAnswers, isNightRecorded, on
     else drafting.submit(buildNightDraft(source, answers));
   }
 
-  function revealErrors(errors) {
+  function scrollToErrors(errors) {
     if (errors.outcome || errors.wetEpisodes) scrollRef.current.scrollTo({ y: 0 });
   }
 
-  /** Answers move between unrecorded nights only, so that no record is overwritten unseen. */
+  /** Answers move only to a past, unrecorded night, so no record or draft is overwritten unseen. */
   function changeNight(nightDate) {
-    const canCarryAnswers = !source.nightRecord && !isNightRecorded(nightDate);
+    const canCarryAnswers =
+      !source.nightRecord && !isNightRecorded(nightDate) && !isNightInProgress(nightDate, now);
     if (changedNames.length > 0 && !canCarryAnswers) setUnconfirmedNightDate(nightDate);
     else
       onChangeNight(
@@ -82,7 +83,7 @@ export function CheckInForm({ initialSource, carriedAnswers, isNightRecorded, on
           <Button
             label="Save"
             isBusy={isComplete || mutations.some((mutation) => mutation.isPending)}
-            onPress={() => handleSubmit(saveAnswers, revealErrors)()}
+            onPress={() => handleSubmit(saveAnswers, scrollToErrors)()}
           />
         </>
       }

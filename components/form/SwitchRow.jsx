@@ -35,5 +35,5 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 
 export function SwitchField({ control, name, ...rowProps }) {
   const { field } = useController({ control, name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />;
+  return <SwitchRow value={field.value ?? false} onChange={field.onChange} {...rowProps} />;
 }

@@ -13,7 +13,8 @@ import { OUTCOME_LABELS } from '@/constants/nightLabels';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
-import { getInitialAnswers } from '@/lib/checkIns';
+import { useSaveNightDraft } from '@/hooks/useCheckIn';
+import { buildNightDraft, getInitialAnswers } from '@/lib/checkIns';
 import { isNightInProgress } from '@/lib/nightDates';
 import { EpisodeButtons } from './EpisodeButtons';
 
@@ -37,11 +38,16 @@ export function QuickCheckIn({ source }) {
   const { formatNight } = useDateFormats();
   const isInProgress = isNightInProgress(source.nightDate, useNow());
   const { saving, submitAnswers, confirmationDialog } = useCheckInSubmission(source);
-  const [changedAnswers, setChangedAnswers] = useState({});
+  const drafting = useSaveNightDraft();
   const [isAskingEpisodes, setIsAskingEpisodes] = useState(false);
 
-  const answers = { ...getInitialAnswers(source), ...changedAnswers };
-  const changeAnswers = (changes) => setChangedAnswers({ ...changedAnswers, ...changes });
+  // Ticks go into the draft, so that the full form, a diary switch and a restart all keep them.
+  const answers = {
+    ...getInitialAnswers(source),
+    ...(drafting.isPending && drafting.variables.draft),
+  };
+  const changeAnswers = (changes) =>
+    drafting.mutate(buildNightDraft(source, { ...answers, ...changes }));
   const question = completedBy === 'self' ? 'How was last night?' : `How was ${nickname}’s night?`;
 
   return (
@@ -83,7 +89,7 @@ export function QuickCheckIn({ source }) {
           onSelect={(wetEpisodes) => submitAnswers({ ...answers, outcome: 'wet', wetEpisodes })}
         />
       )}
-      {saving.isError && <SaveErrorNotice />}
+      {(saving.isError || drafting.isError) && <SaveErrorNotice />}
       <Button
         label={isInProgress ? 'Add details for tonight' : 'Check in for last night'}
         variant="soft"

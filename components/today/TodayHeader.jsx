@@ -6,11 +6,12 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { MORNING_START_HOUR } from '@/lib/nightDates';
 import { formatPlainDate } from '@/lib/plainDates';
 
 function getGreeting(now) {
   const hour = now.getHours();
-  if (hour < 4) return 'Hello';
+  if (hour < MORNING_START_HOUR) return 'Hello';
   if (hour < 12) return 'Good morning';
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }

@@ -5,7 +5,9 @@ import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import {
   getDefaultNightDate,
   getLastNightDate,
+  getMillisecondsToNextHour,
   getNightState,
+  getUpcomingNightDate,
   getRangeEndDate,
   isNightInProgress,
 } from '../nightDates';
@@ -58,4 +60,18 @@ it.each([
   const bounds = { treatmentStart: '2027-01-01', tonightDate: '2027-01-11' };
 
   expect(getNightState({ nightDate }, bounds)).toBe(expectedState);
+});
+
+it.each([
+  ['Los Angeles', '2026-11-01T09:30:00Z'],
+  ['Auckland', '2026-04-04T14:30:00Z'],
+])('measures half an hour to the next hour in the hour that repeats in %s', (_, instant) => {
+  expect(getMillisecondsToNextHour(new Date(instant))).toBe(1_800_000);
+});
+
+it.each([
+  ['00:30', '2027-01-10'],
+  ['09:00', '2027-01-11'],
+])('starts a medication added at %s on 2027-01-11 on %s', (time, expectedDate) => {
+  expect(getUpcomingNightDate(new Date(`2027-01-11T${time}`))).toBe(expectedDate);
 });

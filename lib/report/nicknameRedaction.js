@@ -34,12 +34,15 @@ function buildWordPattern(word) {
 }
 
 /**
- * Returns a function that replaces `nickname`, with or without its emoji, wherever it is a whole
- * word of a text, in any letter case.
+ * Returns a function that replaces `nickname`, with or without its emoji, and each of its words,
+ * wherever it is a whole word of a text, in any letter case.
  */
 export function createNicknameRedactor(nickname) {
   const fullName = nickname.normalize();
-  const spellings = new Set([fullName, fullName.replace(EMOJI, '').trim()].filter(Boolean));
+  const plainName = fullName.replace(EMOJI, '').trim();
+  // An initial, as in "Kai B", identifies nobody on its own.
+  const nameParts = plainName.split(/\s+/).filter((part) => /\p{L}{2}/u.test(part));
+  const spellings = new Set([fullName, plainName, ...nameParts].filter(Boolean));
   const pattern = new RegExp([...spellings].map(buildWordPattern).join('|'), 'giu');
   return (text) => text.normalize().replace(pattern, PLACEHOLDER);
 }

@@ -49,6 +49,17 @@ it('shows the ticked answers in the status', async () => {
   expect(screen.getByText('Woke to use the toilet · Desmopressin taken')).toBeOnTheScreen();
 });
 
+it('carries the ticks into the full form', async () => {
+  await renderApp({ diaries: diariesWithMedication });
+  await press('Woke to use the toilet', 'checkbox');
+  await press(/^Desmopressin taken/, 'checkbox');
+
+  await press('Check in for last night');
+
+  expect(screen.getByRole('switch', { name: 'Woke to use the toilet' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^Desmopressin taken/ })).toBeChecked();
+});
+
 it('stores an unticked medication as not taken', async () => {
   const app = await renderApp({ diaries: diariesWithMedication });
 
