@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import colors from '@/constants/colors.json';
-import { formatPlainDate } from '@/lib/plainDates';
+import { formatPlainDate, formatPlainTime, parseLocalDateTime } from '@/lib/plainDates';
 import { localization } from './localization';
 
 /**
@@ -16,25 +16,19 @@ import { localization } from './localization';
  * @property {() => void} onDismiss Called only by a modal picker.
  */
 
-/** A date-time string without an offset is parsed as local time, which the system pickers show. */
-function toInstant(plainDate, time) {
-  return new Date(`${plainDate}T${time}:00`);
-}
-
 function toNativeProps({ mode, value, min, max }) {
-  if (mode === 'time') return { mode, value: toInstant(formatPlainDate(new Date()), value) };
+  if (mode === 'time')
+    return { mode, value: parseLocalDateTime(formatPlainDate(new Date()), value) };
   return {
     mode,
-    value: toInstant(value, '12:00'),
-    minimumDate: min ? toInstant(min, '00:00') : undefined,
-    maximumDate: max ? toInstant(max, '23:59') : undefined,
+    value: parseLocalDateTime(value, '12:00'),
+    minimumDate: min ? parseLocalDateTime(min, '00:00') : undefined,
+    maximumDate: max ? parseLocalDateTime(max, '23:59') : undefined,
   };
 }
 
 function formatValue(mode, instant) {
-  if (mode === 'date') return formatPlainDate(instant);
-  const parts = [instant.getHours(), instant.getMinutes()];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+  return mode === 'date' ? formatPlainDate(instant) : formatPlainTime(instant);
 }
 
 /**

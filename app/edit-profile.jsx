@@ -1,7 +1,6 @@
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { ProfileSheet } from '@/components/settings/ProfileSheet';
-import { QueryState } from '@/components/ui/QueryState';
-import { Sheet } from '@/components/ui/Sheet';
+import { LoadingSheet } from '@/components/ui/LoadingSheet';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useNightOutcomes } from '@/hooks/useNightOutcomes';
 import { useUpdateProfile } from '@/hooks/useProfileMutations';
@@ -28,11 +27,7 @@ export default function EditProfileScreen() {
   const outcomesQuery = useNightOutcomes();
 
   if (!outcomesQuery.data) {
-    return (
-      <Sheet title={TITLE}>
-        <QueryState queries={[outcomesQuery]} />
-      </Sheet>
-    );
+    return <LoadingSheet title={TITLE} queries={[outcomesQuery]} />;
   }
   return (
     <EditProfileForm

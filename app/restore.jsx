@@ -12,7 +12,7 @@ export default function RestoreScreen() {
   const hasProfile = useActiveProfile() !== null;
   const isOnlyRoute = useNavigationState((state) => state.routes.length === 1);
   const opening = useOpenBackupFile();
-  const chooseFile = () => opening.mutate();
+  const chooseFile = () => opening.submit();
 
   // The first diary removes Setup from under this sheet, which leaves nothing to close onto.
   if (hasProfile && isOnlyRoute) return <Redirect href="/" />;

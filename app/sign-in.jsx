@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { AccountSheet } from '@/components/account/AccountSheet';
 import { FirstSyncStep } from '@/components/account/FirstSyncStep';
 import { SignInFlow } from '@/components/account/SignInFlow';
-import { QueryState } from '@/components/ui/QueryState';
+import { LoadingSheet } from '@/components/ui/LoadingSheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useActiveProfile } from '@/context/ProfilesContext';
-import { useBackupStatus, useServerUrl } from '@/hooks/useBackupStatus';
+import { useBackupStatus } from '@/hooks/useBackupStatus';
+import { useServerUrl } from '@/hooks/useServerUrl';
 
 export default function SignInScreen() {
   const hasServer = useServerUrl() !== null;
@@ -27,11 +28,7 @@ export default function SignInScreen() {
     );
   }
   if (!status) {
-    return (
-      <AccountSheet>
-        <QueryState queries={[statusQuery]}>{() => null}</QueryState>
-      </AccountSheet>
-    );
+    return <LoadingSheet title="Backup" showsDiaryOwner={false} queries={[statusQuery]} />;
   }
   if (status.isSignedIn) return <FirstSyncStep status={status} isRestore={isRestore} />;
   return <SignInFlow lastEmail={status.account?.email ?? ''} />;

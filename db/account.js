@@ -16,7 +16,7 @@ import { countUnsyncedRecords } from './syncStates';
 export async function getBackupStatus(connection) {
   return {
     account: await getSetting(connection, 'account'),
-    isSignedIn: (await getSetting(connection, 'isSignedIn')) === true,
+    isSignedIn: (await getSessionId(connection)) !== null,
     hasStopped: (await getSetting(connection, 'hasBackupStopped')) === true,
     lastBackupAt: await getSetting(connection, 'lastBackupAt'),
     unsyncedCount: await countUnsyncedRecords(connection),
@@ -34,7 +34,6 @@ export function getSessionId(connection) {
 export async function markSignedIn(connection, account) {
   await setSetting(connection, 'account', account);
   await setSetting(connection, 'sessionId', await createRecordId(connection));
-  await setSetting(connection, 'isSignedIn', true);
   await setSetting(connection, 'hasBackupStopped', false);
   await setSetting(connection, 'since', null);
   await setSetting(connection, 'lastBackupAt', null);
@@ -42,6 +41,5 @@ export async function markSignedIn(connection, account) {
 
 export async function markSignedOut(connection, { hasStopped }) {
   await setSetting(connection, 'sessionId', null);
-  await setSetting(connection, 'isSignedIn', false);
   await setSetting(connection, 'hasBackupStopped', hasStopped);
 }

@@ -13,7 +13,7 @@ export async function createRecordId(connection) {
 
 /** The `syncState` of a record that the server does not have in its present form. */
 export async function getUnsyncedState(connection) {
-  return (await getSetting(connection, 'isSignedIn')) ? 'pending' : 'local';
+  return (await getSetting(connection, 'sessionId')) ? 'pending' : 'local';
 }
 
 /** Later than the previous version even if the phone's clock is behind the one that wrote it. */

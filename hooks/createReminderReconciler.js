@@ -42,7 +42,10 @@ export function createReminderReconciler({ database, notifications }, onStatusCh
   return function enqueueReconciliation() {
     queue = queue.then(reconcile).then(
       () => onStatusChange({ hasFailed: false }),
-      () => onStatusChange({ hasFailed: true }),
+      (error) => {
+        console.warn('Reminder reconciliation failed', error);
+        onStatusChange({ hasFailed: true });
+      },
     );
     return queue;
   };

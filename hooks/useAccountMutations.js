@@ -1,26 +1,19 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSyncServices } from '@/context/SyncContext';
 import { getLinkQuestions, linkAccount } from '@/sync/accountLinking';
 import { deleteBackup, erasePhone } from '@/sync/dataDeletion';
 import { revokeToken, signOut } from '@/sync/session';
-import { DIARY_QUERY_KEY } from './useDiaryQuery';
+import { useInvalidateDiaryQueries } from './useDiaryQuery';
+import { useGuardedMutation } from './useGuardedMutation';
 
 /** Offline, it fails with a message instead of pausing. `task` receives the services first. */
 function useAccountMutation(task, callbacks) {
   const services = useSyncServices();
-  return useMutation({
-    networkMode: 'always',
-    gcTime: 0,
+  return useGuardedMutation({
     mutationFn: (variables) => task(services, variables),
     ...callbacks,
   });
-}
-
-function useRefreshScreens() {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
 }
 
 /** Takes `{ email }`. `onSuccess` receives `{ email, sentTime }`. */
@@ -52,7 +45,7 @@ export function useVerifyCode(onSuccess) {
 export function useLinkAccount() {
   return useAccountMutation(
     (services, { credentials, answers }) => linkAccount(services, credentials, answers, new Date()),
-    { onSuccess: useRefreshScreens() },
+    { onSuccess: useInvalidateDiaryQueries() },
   );
 }
 
@@ -63,11 +56,11 @@ export function useRevokeToken() {
 /** Succeeds without waiting for the server, so that it works offline. */
 export function useSignOut() {
   const revocation = useRevokeToken();
-  const refreshScreens = useRefreshScreens();
+  const invalidateDiaryQueries = useInvalidateDiaryQueries();
   return useAccountMutation(signOut, {
     onSuccess(token) {
       if (token) revocation.mutate(token);
-      return refreshScreens();
+      return invalidateDiaryQueries();
     },
   });
 }
@@ -90,6 +83,6 @@ export function useDeleteAllData() {
       await erasePhone(services);
     },
     // A refused deletion can end the session, which the screens must show too.
-    { onSettled: useRefreshScreens() },
+    { onSettled: useInvalidateDiaryQueries() },
   );
 }

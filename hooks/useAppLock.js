@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '@/context/AdaptersContext';
 import { hasLockTimeoutElapsed } from '@/lib/appLock';
-import { useAuthentication } from './useAppLockSetting';
+import { useAuthentication } from './useAuthentication';
 
 const readClocks = () => ({ wallTime: Date.now(), monotonicTime: performance.now() });
 
@@ -11,8 +11,10 @@ function useScreenPrivacy(isEnabled) {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    screenPrivacy.setEnabled(true);
-    return () => void screenPrivacy.setEnabled(false);
+    // The overlay still covers the content if this fails, so the user has nothing to act on.
+    const logError = (error) => console.warn('screenPrivacy.setEnabled failed', error);
+    screenPrivacy.setEnabled(true).catch(logError);
+    return () => void screenPrivacy.setEnabled(false).catch(logError);
   }, [isEnabled, screenPrivacy]);
 }
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { listBackupRecords } from '@/db/backupRecords';
@@ -7,15 +6,13 @@ import { groupByDiary } from '@/lib/backupFile/diaries';
 import { readBackupFile } from '@/lib/backupFile/parsing';
 import { buildBackupFile } from '@/lib/backupFile/serialization';
 import { useDiaryMutation } from './useDiaryMutation';
-
-const MUTATION_OPTIONS = { networkMode: 'always', gcTime: 0 };
+import { useGuardedMutation } from './useGuardedMutation';
 
 /** Succeeds when the share sheet closes, which does not tell whether the file was kept. */
 export function useShareBackupFile() {
   const { files } = useAdapters();
   const database = useDatabase();
-  return useMutation({
-    ...MUTATION_OPTIONS,
+  return useGuardedMutation({
     async mutationFn() {
       await files.shareText(buildBackupFile(await database.read(listBackupRecords), new Date()));
     },
@@ -26,8 +23,7 @@ export function useShareBackupFile() {
 export function useOpenBackupFile() {
   const { files } = useAdapters();
   const database = useDatabase();
-  return useMutation({
-    ...MUTATION_OPTIONS,
+  return useGuardedMutation({
     async mutationFn() {
       const file = await files.pickFile();
       if (!file) return null;

@@ -1,40 +1,23 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useDatabase } from '@/context/DatabaseContext';
-import { DIARY_QUERY_KEY } from './useDiaryQuery';
+import { useInvalidateDiaryQueries } from './useDiaryQuery';
+import { useGuardedMutation } from './useGuardedMutation';
 
 /**
- * Runs `write` in a transaction and succeeds once the screens hold the new data. The result has
- * one addition to `useMutation`'s: `submit`, a `mutate` that ignores a double tap.
+ * Runs `write` in a transaction and succeeds once the screens hold the new data.
  *
  * @param {(connection: import('@/db/database').Connection, variables: any, now: Date) => Promise<any>} write
  * @param {object} [options] Further options of `useMutation`.
  */
 export function useDiaryMutation(write, options) {
   const database = useDatabase();
-  const queryClient = useQueryClient();
-  const isSubmittingRef = useRef(false);
+  const invalidateDiaryQueries = useInvalidateDiaryQueries();
 
-  const mutation = useMutation({
-    networkMode: 'always',
-    gcTime: 0,
+  return useGuardedMutation({
     async mutationFn(variables) {
       const result = await database.write((connection) => write(connection, variables, new Date()));
-      await queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
+      await invalidateDiaryQueries();
       return result;
     },
     ...options,
   });
-
-  function submit(variables) {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    mutation.mutate(variables, {
-      onSettled() {
-        isSubmittingRef.current = false;
-      },
-    });
-  }
-
-  return { ...mutation, submit };
 }

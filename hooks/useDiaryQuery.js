@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDatabase } from '@/context/DatabaseContext';
 
 /** The prefix of every query that reads the database. */
@@ -26,4 +26,9 @@ export function useDiaryQuery(key, read, options) {
     queryFn: () => database.read(read),
     ...options,
   });
+}
+
+export function useInvalidateDiaryQueries() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
 }

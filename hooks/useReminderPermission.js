@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useReminderStatus } from '@/context/RemindersContext';
 import { getPermissionAnswer, setPermissionAnswer } from '@/db/reminders';
 import { useDiaryMutation } from './useDiaryMutation';
 import { useDiaryQuery } from './useDiaryQuery';
+import { useGuardedMutation } from './useGuardedMutation';
 
 /**
  * `permission` is `granted`, `denied` or `undetermined`, or `null` while it is unknown.
@@ -29,9 +29,7 @@ export function useRequestPermission(onSuccess) {
   const { reconcile } = useReminderStatus();
   const saving = useSavePermissionAnswer();
 
-  return useMutation({
-    networkMode: 'always',
-    gcTime: 0,
+  return useGuardedMutation({
     async mutationFn() {
       const answer = await notifications.requestPermission();
       await saving.mutateAsync(answer);

@@ -7,11 +7,13 @@ import { useDatabase } from '@/context/DatabaseContext';
 import { useSyncServices } from '@/context/SyncContext';
 import { deleteOrphanedToken } from '@/sync/session';
 import { createSyncRunner } from '@/sync/syncLoop';
-import { BACKUP_STATUS_KEY, useBackupStatus, useServerUrl } from './useBackupStatus';
-import { DIARY_QUERY_KEY, LOCAL_QUERY_OPTIONS } from './useDiaryQuery';
+import { BACKUP_STATUS_KEY, useBackupStatus } from './useBackupStatus';
+import { DIARY_QUERY_KEY, LOCAL_QUERY_OPTIONS, useInvalidateDiaryQueries } from './useDiaryQuery';
 import { useIsOnline } from './useIsOnline';
+import { useServerUrl } from './useServerUrl';
 
 const SYNC_QUERY_KEY = ['sync'];
+const STATUS_QUERY_KEY = [...DIARY_QUERY_KEY, ...BACKUP_STATUS_KEY];
 const MAX_RETRY_COUNT = 2;
 
 /** A phone often reports a connection a moment before it can use it. A refusal would only repeat. */
@@ -24,13 +26,13 @@ export function useCreateSyncServices() {
   const { secureStore } = useAdapters();
   const serverUrl = useServerUrl();
   const database = useDatabase();
-  const queryClient = useQueryClient();
+  const invalidateDiaryQueries = useInvalidateDiaryQueries();
 
   const [value] = useState(() => {
     const services = { database, secureStore, api: createApi(serverUrl) };
     const syncRecords = createSyncRunner(services, {
       getNow: () => new Date(),
-      onRecordsReceived: () => queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY }),
+      onRecordsReceived: invalidateDiaryQueries,
     });
     return { ...services, syncRecords };
   });
@@ -50,7 +52,7 @@ export function useSyncQuery({ isAutomatic = false } = {}) {
         return null;
       } finally {
         await queryClient.invalidateQueries({
-          queryKey: [...DIARY_QUERY_KEY, ...BACKUP_STATUS_KEY],
+          queryKey: STATUS_QUERY_KEY,
         });
       }
     },
@@ -63,7 +65,7 @@ export function useSyncQuery({ isAutomatic = false } = {}) {
   });
 }
 
-/** While signed in, syncs at launch, on reconnect, on foreground and after every mutation. */
+/** While signed in, syncs at launch, on reconnect, on foreground and after a save. */
 export function useAutomaticSync() {
   const services = useSyncServices();
   const queryClient = useQueryClient();
@@ -86,7 +88,8 @@ export function useAutomaticSync() {
       if (state === 'active') requestSync();
     });
     const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
-      if (event.action?.type === 'success') requestSync();
+      const hasChanges = queryClient.getQueryData(STATUS_QUERY_KEY)?.unsyncedCount > 0;
+      if (event.action?.type === 'success' && hasChanges) requestSync();
     });
     return () => {
       appStateSubscription.remove();

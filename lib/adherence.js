@@ -2,6 +2,7 @@
 import { intersectRanges, sliceNightRecords } from './nightRanges';
 import { countNights } from './plainDates';
 import { computePercent } from './rates';
+import { formatCount } from './text';
 
 /**
  * @typedef {object} Adherence
@@ -111,4 +112,9 @@ export function listAdherenceByDoseText(nightRecords, medications, range) {
       .flatMap((medication) => buildMedicationRows(nightRecords, medication, range)),
     ...buildDeletedMedicationRows(nightRecords, medications, range),
   ].sort((first, second) => Date.parse(first.from) - Date.parse(second.from));
+}
+
+/** Says that some counted nights have no dose row, as when a medication was added later. */
+export function describeUnansweredNights(unansweredCount) {
+  return `Includes ${formatCount(unansweredCount, 'night')} recorded before it was on the checklist.`;
 }

@@ -1,4 +1,4 @@
-import { shiftPlainDate } from './plainDates';
+import { formatPlainDate, shiftPlainDate } from './plainDates';
 
 /**
  * @typedef {object} Locale
@@ -46,6 +46,11 @@ export function createDateFormats({ languageTag, uses24HourClock }) {
     return formatters[style].format(new Date(plainDate));
   }
 
+  /** The local date of an ISO timestamp. */
+  function formatTimestamp(timestamp, style) {
+    return formatDate(formatPlainDate(new Date(timestamp)), style);
+  }
+
   function formatTime(time) {
     return formatDate(`1970-01-01T${time}:00Z`, 'time');
   }
@@ -74,5 +79,5 @@ export function createDateFormats({ languageTag, uses24HourClock }) {
     ].join(' to ');
   }
 
-  return { formatDate, formatTime, formatRange, formatNight };
+  return { formatDate, formatTimestamp, formatTime, formatRange, formatNight };
 }

@@ -15,6 +15,16 @@ export function formatPlainDate(instant) {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** The local `HH:mm` time of an instant. */
+export function formatPlainTime(instant) {
+  return formatISO(instant, { representation: 'time' }).slice(0, 'HH:mm'.length);
+}
+
+/** A date-time string without an offset is parsed as local time. */
+export function parseLocalDateTime(plainDate, time) {
+  return new Date(`${plainDate}T${time}:00`);
+}
+
 export function toDayNumber(plainDate) {
   return Date.parse(plainDate) / MILLISECONDS_PER_DAY;
 }

@@ -1,5 +1,5 @@
 import { getLastNightDate } from './nightDates';
-import { listPlainDates, shiftPlainDate } from './plainDates';
+import { listPlainDates, parseLocalDateTime, shiftPlainDate } from './plainDates';
 
 /**
  * @typedef {{ profileId: string, nightDate: string }} RecordedNight
@@ -39,8 +39,7 @@ export function listDueProfiles(profiles, nightDate, recordedNights) {
 }
 
 function buildReminder(nightDate, reminderTime) {
-  // A date-time string without an offset is parsed as local time.
-  const date = new Date(`${shiftPlainDate(nightDate, 1)}T${reminderTime}:00`);
+  const date = parseLocalDateTime(shiftPlainDate(nightDate, 1), reminderTime);
   // The system stores an absolute instant, so the id must change when the time zone moves it.
   const id = `${nightDate}_${reminderTime}_${date.getTime()}`;
   return { id, date, ...REMINDER_TEXT, data: { nightDate, reminderTime } };

@@ -6,9 +6,9 @@ import { listWeeklyBars } from './weeklyBars';
 
 export const MIN_STATS_RECORD_COUNT = 3;
 
-/** @param {number | null} nightCount `null` for all time. */
+/** @param {number | 'all'} nightCount */
 export function getStatsRange(nightCount, { treatmentStart, endDate }) {
-  return nightCount === null
+  return nightCount === 'all'
     ? { from: treatmentStart, to: endDate }
     : getTrailingRange(endDate, nightCount);
 }

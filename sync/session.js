@@ -34,6 +34,7 @@ export async function getSession(services) {
 
 /** The iOS Keychain outlasts an uninstall, so a new database can meet an old token. */
 export function deleteOrphanedToken({ database, secureStore }) {
+  // A database task only so that it queues behind a sign-in in progress.
   return database.read(async (connection) => {
     if ((await getSessionId(connection)) === null) await secureStore.deleteToken();
   });

@@ -5,7 +5,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useBackupStatus, useServerUrl } from '@/hooks/useBackupStatus';
+import { useBackupStatus } from '@/hooks/useBackupStatus';
+import { useServerUrl } from '@/hooks/useServerUrl';
 import { SignedInRows } from './SignedInRows';
 
 const UNAVAILABLE_ROW = {

@@ -11,7 +11,7 @@ export function BackupNotDeletedDialog({
 }) {
   const cause = needsSignIn
     ? `Sign in as ${email} to delete it.`
-    : 'Morrow could not reach the backup server. Check your internet connection.';
+    : 'The backup server did not confirm it. Check your internet connection, or try again later.';
 
   function openSignIn() {
     onClose();

@@ -24,7 +24,7 @@ export function CodeStep({ sentCode: { email, sentTime }, onCodeSent, onVerified
 
   const submit = handleSubmit(({ code }) => {
     codeRequest.reset();
-    verification.mutate({ email, code });
+    verification.submit({ email, code });
   });
 
   // A complete code, whether typed, pasted or autofilled, needs no further tap.
@@ -42,7 +42,7 @@ export function CodeStep({ sentCode: { email, sentTime }, onCodeSent, onVerified
   function resendCode() {
     verification.reset();
     reset();
-    codeRequest.mutate({ email });
+    codeRequest.submit({ email });
   }
 
   return (

@@ -23,7 +23,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const submit = handleSubmit((values) => codeRequest.mutate(values));
+  const submit = handleSubmit(codeRequest.submit);
 
   return (
     <AccountSheet

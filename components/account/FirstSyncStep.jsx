@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncQuery } from '@/hooks/useSync';
 import { formatCount } from '@/lib/text';
 import { AccountSheet } from './AccountSheet';
+import { SignOutErrorNotice } from './SignOutErrorNotice';
 import { TransferMessage } from './TransferMessage';
 
 /** The tabs are not in a stack that began at Setup, so they replace what is left of it. */
@@ -40,6 +41,7 @@ export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) 
           message={`${account.email} has no diary yet. Set one up, and it will be backed up as you go.`}
         >
           <Button label="Set up a diary" onPress={() => router.dismissTo('/setup')} />
+          {signOut.isError && <SignOutErrorNotice />}
           <Button label="Use a different email" variant="plain" onPress={() => signOut.mutate()} />
         </StateMessage>
       );

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useLinkAccount, useRevokeToken } from '@/hooks/useAccountMutations';
 import { findUnansweredQuestion } from '@/lib/profileMatching';
 import { AccountSheet } from './AccountSheet';
@@ -67,7 +68,7 @@ export function LinkStep({ credentials, questions }) {
               icon={CircleAlert}
               tone="accent"
               title="Signing in did not finish"
-              message="Nothing has been changed. Check that the phone has free space, then try again."
+              message={`Nothing has been changed. ${FREE_SPACE_ADVICE}`}
             >
               <Button label="Try again" onPress={() => linkAccount({ credentials, answers })} />
             </StateMessage>

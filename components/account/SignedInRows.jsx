@@ -14,18 +14,16 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { useSignOut } from '@/hooks/useAccountMutations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncQuery } from '@/hooks/useSync';
-import { formatPlainDate } from '@/lib/plainDates';
+import { formatPlainDate, formatPlainTime } from '@/lib/plainDates';
 import { formatCount } from '@/lib/text';
+import { SignOutErrorNotice } from './SignOutErrorNotice';
 
 function describeLastBackup(lastBackupAt, now, { formatDate, formatTime }) {
   if (!lastBackupAt) return 'The first backup has not finished yet';
   const instant = new Date(lastBackupAt);
   const date = formatPlainDate(instant);
   const dayText = date === formatPlainDate(now) ? 'today' : formatDate(date, 'dateShort');
-  const time = [instant.getHours(), instant.getMinutes()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
-  return `Last backup ${dayText} at ${formatTime(time)}`;
+  return `Last backup ${dayText} at ${formatTime(formatPlainTime(instant))}`;
 }
 
 /** @param {{ status: import('@/db/account').BackupStatus }} props */
@@ -77,9 +75,7 @@ export function SignedInRows({ status: { account, lastBackupAt, unsyncedCount } 
           onPress={() => setIsConfirmingSignOut(true)}
         />
       </RowGroup>
-      {signOut.isError && (
-        <Notice tone="error" message="Signing out did not work. Please try again." />
-      )}
+      {signOut.isError && <SignOutErrorNotice />}
       {isConfirmingSignOut && (
         <ConfirmDialog
           title="Sign out?"

@@ -5,7 +5,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { countNightsToGo } from '@/lib/achievements';
-import { formatPlainDate } from '@/lib/plainDates';
 import { formatCount } from '@/lib/text';
 import { BadgeArt } from './BadgeArt';
 
@@ -19,7 +18,7 @@ const DESCRIPTIONS = {
 
 /** @param {{ badge: import('@/lib/achievements').Badge }} props */
 export function BadgeDetailSheet({ badge, onClose }) {
-  const { formatDate } = useDateFormats();
+  const { formatTimestamp } = useDateFormats();
   const { code, title, rule, threshold, progressCount, unlockedAt } = badge;
 
   return (
@@ -35,7 +34,7 @@ export function BadgeDetailSheet({ badge, onClose }) {
       {!unlockedAt && <ProgressBar fraction={progressCount / threshold} color="accent" />}
       <Text variant="label" className="pb-3 text-center">
         {unlockedAt
-          ? `Earned on ${formatDate(formatPlainDate(new Date(unlockedAt)), 'dateLong')}`
+          ? `Earned on ${formatTimestamp(unlockedAt, 'dateLong')}`
           : `${progressCount} of ${threshold} · ${formatCount(countNightsToGo(badge), 'night')} to go`}
       </Text>
       <Button label="Close" variant="soft" onPress={onClose} />

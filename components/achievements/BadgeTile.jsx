@@ -4,15 +4,14 @@ import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
-import { formatPlainDate } from '@/lib/plainDates';
 import { BadgeArt } from './BadgeArt';
 
 /** @param {{ badge: import('@/lib/achievements').Badge }} props */
 export function BadgeTile({ badge, onPress }) {
-  const { formatDate } = useDateFormats();
+  const { formatTimestamp } = useDateFormats();
   const { code, title, shortTitle, unlockedAt, progressCount, threshold } = badge;
   const status = unlockedAt
-    ? formatDate(formatPlainDate(new Date(unlockedAt)), 'dateShort')
+    ? formatTimestamp(unlockedAt, 'dateShort')
     : `${progressCount} of ${threshold}`;
 
   return (

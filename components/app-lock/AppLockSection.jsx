@@ -3,12 +3,9 @@ import { SwitchRow } from '@/components/form/SwitchRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import {
-  useAppLockSetting,
-  useAuthentication,
-  useAuthenticationAvailability,
-  useSetAppLockEnabled,
-} from '@/hooks/useAppLockSetting';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
+import { useAppLockSetting, useSetAppLockEnabled } from '@/hooks/useAppLockSetting';
+import { useAuthentication, useAuthenticationAvailability } from '@/hooks/useAuthentication';
 
 export function AppLockSection() {
   const isEnabled = useAppLockSetting().data;
@@ -22,7 +19,7 @@ export function AppLockSection() {
 
   function changeSetting(shouldEnable) {
     if (!shouldEnable) update.submit(false);
-    else if (!confirmation.isPending) confirmation.mutate('Turn on the app lock');
+    else confirmation.submit('Turn on the app lock');
   }
 
   return (
@@ -53,10 +50,7 @@ export function AppLockSection() {
         />
       )}
       {update.isError && (
-        <Notice
-          tone="error"
-          message="The lock could not be changed. Check that the phone has free space, then try again."
-        />
+        <Notice tone="error" message={`The lock could not be changed. ${FREE_SPACE_ADVICE}`} />
       )}
     </Section>
   );

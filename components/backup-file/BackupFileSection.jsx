@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useShareBackupFile } from '@/hooks/useBackupFile';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -26,7 +27,7 @@ export function BackupFileSection() {
           trailing={
             sharing.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
           }
-          onPress={() => sharing.mutate()}
+          onPress={() => sharing.submit()}
         />
         <Row
           icon={ArchiveRestore}
@@ -37,10 +38,7 @@ export function BackupFileSection() {
         />
       </RowGroup>
       {sharing.isError && (
-        <Notice
-          tone="error"
-          message="The backup file could not be made. Check that the phone has free space, then try again."
-        />
+        <Notice tone="error" message={`The backup file could not be made. ${FREE_SPACE_ADVICE}`} />
       )}
     </Section>
   );

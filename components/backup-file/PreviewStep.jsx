@@ -2,13 +2,13 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useDateFormats } from '@/context/LocaleContext';
-import { formatPlainDate } from '@/lib/plainDates';
 import { DiarySummaryCard } from './DiarySummaryCard';
 import { RestoreSheet } from './RestoreSheet';
 
 export function PreviewStep({ backup, hasQuestion, hasFailed, onConfirm, onChooseFile }) {
-  const { formatDate } = useDateFormats();
+  const { formatTimestamp } = useDateFormats();
   const { savedAt, diaries, localProfiles } = backup;
 
   const footer = (
@@ -16,7 +16,7 @@ export function PreviewStep({ backup, hasQuestion, hasFailed, onConfirm, onChoos
       {hasFailed && (
         <Notice
           tone="error"
-          message="The restore did not finish, and nothing was changed. Check that the phone has free space, then try again."
+          message={`The restore did not finish, and nothing was changed. ${FREE_SPACE_ADVICE}`}
         />
       )}
       <Button label={hasQuestion ? 'Continue' : 'Restore'} onPress={onConfirm} />
@@ -29,7 +29,7 @@ export function PreviewStep({ backup, hasQuestion, hasFailed, onConfirm, onChoos
         icon={FileCheck}
         tone="dry"
         title={`This file holds ${diaries.length === 1 ? '1 diary' : `${diaries.length} diaries`}`}
-        message={`Saved on ${formatDate(formatPlainDate(new Date(savedAt)), 'dateLong')}`}
+        message={`Saved on ${formatTimestamp(savedAt, 'dateLong')}`}
       />
       {diaries.map((diary) => (
         <DiarySummaryCard key={diary.profile.id} diary={diary} />

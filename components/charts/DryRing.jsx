@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { getRingGeometry } from '@/lib/chartGeometry';
-import { useGrowth } from './useGrowth';
+import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 
 const BASE_SIZE = 116;
 const STROKE_WIDTH = 13;
@@ -20,9 +20,9 @@ export function DryRing({ percent }) {
     strokeWidth: STROKE_WIDTH,
     percent,
   });
-  const shownLength = useGrowth(arcLength);
+  const animatedLength = useAnimatedValue(arcLength);
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference - shownLength.get(),
+    strokeDashoffset: circumference - animatedLength.get(),
   }));
   const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
 

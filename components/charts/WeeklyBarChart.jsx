@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getAxisLabelOffset, getBarLayout, hasAxisLabel } from '@/lib/chartGeometry';
 import { DAYS_PER_WEEK } from '@/lib/plainDates';
-import { useGrowth } from './useGrowth';
+import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 import { PLOT_HEIGHT, WeeklyBar } from './WeeklyBar';
 
 // The 14 weeks that 90 days can touch fit a 390 pt screen.
@@ -33,7 +33,7 @@ function AxisText({ children }) {
 export function WeeklyBarChart({ label, bars, describeBar, axisLabel, selectedIndex, onSelect }) {
   const listRef = useRef(null);
   const [width, setWidth] = useState(0);
-  const growth = useGrowth(1);
+  const growth = useAnimatedValue(1);
   const barCount = bars.length;
   const { slotWidth, barWidth } = getBarLayout({ barCount, width, minSlotWidth: MIN_SLOT_WIDTH });
   const labelLayout = { barCount, slotWidth, labelWidth: axisLabel.width };

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
-import { Button } from '@/components/ui/Button';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/ToastHost';
@@ -78,14 +77,10 @@ export function CheckInForm({ initialSource, carriedAnswers, isNightRecorded, on
       completionHref="/"
       scrollRef={scrollRef}
       footer={
-        <>
-          {mutations.some((mutation) => mutation.isError) && <SaveErrorNotice />}
-          <Button
-            label="Save"
-            isBusy={isComplete || mutations.some((mutation) => mutation.isPending)}
-            onPress={() => handleSubmit(saveAnswers, scrollToErrors)()}
-          />
-        </>
+        <SaveFooter
+          mutations={mutations}
+          onPress={() => handleSubmit(saveAnswers, scrollToErrors)()}
+        />
       }
     >
       <CheckInFields control={control} source={source} canSaveDraft={canSaveDraft} />

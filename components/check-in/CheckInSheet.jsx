@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { QueryState } from '@/components/ui/QueryState';
+import { LoadingSheet } from '@/components/ui/LoadingSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useNow } from '@/context/ClockContext';
@@ -33,11 +33,7 @@ export function CheckInSheet({ requestedNightDate }) {
   const outcomesQuery = useNightOutcomes();
 
   if (!sourceQuery.data || !outcomesQuery.data) {
-    return (
-      <Sheet title="Check-in">
-        <QueryState queries={[sourceQuery, outcomesQuery]} />
-      </Sheet>
-    );
+    return <LoadingSheet title="Check-in" queries={[sourceQuery, outcomesQuery]} />;
   }
 
   const source = sourceQuery.data;

@@ -18,7 +18,7 @@ export function useCheckInSubmission(source) {
   const saving = useSaveCheckIn((definitions) => {
     if (definitions.length === 0) return;
     showBadgeToast(definitions);
-    haptics.playSuccess();
+    haptics.playSuccess().catch((error) => console.warn('haptics.playSuccess failed', error));
   });
 
   function submitAnswers(answers) {

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useShareExport } from '@/hooks/useShareExport';
 
 /** @param {{ diary: object | null, format: 'pdf' | 'csv' }} props `diary` is `null` with nothing to share. */
@@ -14,10 +15,7 @@ export function ShareFooter({ diary, format }) {
   return (
     <View className="gap-2 border-t border-border px-4 py-3">
       {hasFailed && (
-        <Notice
-          tone="error"
-          message="That could not be shared. Check that the phone has free space."
-        />
+        <Notice tone="error" message={`That could not be shared. ${FREE_SPACE_ADVICE}`} />
       )}
       <Button
         label={isPending ? 'Preparing…' : idleLabel}

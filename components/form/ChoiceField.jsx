@@ -2,11 +2,11 @@ import { useController } from 'react-hook-form';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Field } from './Field';
 
-export function ChoiceField({ control, name, label, hint, options, isOptional }) {
+export function ChoiceField({ control, name, label, options, isOptional }) {
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field label={label} errorMessage={fieldState.error?.message}>
       <SegmentedControl
         label={label}
         options={options}

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -10,7 +10,10 @@ export function Input({ isInvalid = false, className, ...props }) {
     <TextInput
       style={{ color: colors.foreground }}
       placeholderTextColor={colors.mutedForeground}
-      selectionColor={colors.primary}
+      // Only iOS makes the selection translucent by itself.
+      selectionColor={Platform.OS === 'android' ? colors.selection : colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       // A line height would misplace the text of a one-line input on iOS, so only the size is set.

@@ -15,19 +15,19 @@ export function PickerDialog({ mode, label, initialValue, min, max, onConfirm, o
   const [value, setValue] = useState(initialValue);
   const pickerProps = { mode, label, value, min, max, onDismiss: onClose };
 
-  function confirm(confirmedValue) {
+  function confirmValue(confirmedValue) {
     onClose();
     onConfirm(confirmedValue);
   }
 
-  if (isModal) return <Picker {...pickerProps} onChange={confirm} />;
+  if (isModal) return <Picker {...pickerProps} onChange={confirmValue} />;
 
   return (
     <Dialog title={label} placement="bottom" onClose={onClose}>
       <Picker {...pickerProps} onChange={setValue} />
       <View className="flex-row gap-3 pt-2">
         <Button label="Cancel" variant="soft" className="flex-1" onPress={onClose} />
-        <Button label="Done" className="flex-1" onPress={() => confirm(value)} />
+        <Button label="Done" className="flex-1" onPress={() => confirmValue(value)} />
       </View>
     </Dialog>
   );

@@ -20,7 +20,7 @@ function HelplineRow({ title, phoneNumber }) {
       tone="dry"
       title={title}
       caption={phoneNumber}
-      open={() => links.dialNumber(phoneNumber)}
+      onOpen={() => links.dialNumber(phoneNumber)}
       errorMessage={`The call could not be started. Dial ${phoneNumber} on a phone.`}
     />
   );

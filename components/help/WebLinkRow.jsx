@@ -20,7 +20,7 @@ export function WebLinkRow({ icon, tone, title, caption, url }) {
       caption={joinCaption([!isOnline && 'Needs internet', caption])}
       trailing={<Icon as={isOnline ? ExternalLink : WifiOff} />}
       disabled={!isOnline}
-      open={() => links.openWebPage(url)}
+      onOpen={() => links.openWebPage(url)}
       errorMessage={`The browser could not be opened. Try again, or visit ${url} on another device.`}
     />
   );

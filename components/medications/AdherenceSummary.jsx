@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { RECENT_NIGHT_COUNT } from '@/hooks/useMedications';
+import { describeUnansweredNights } from '@/lib/adherence';
 import { formatCount } from '@/lib/text';
 
 /**
@@ -31,9 +32,7 @@ export function AdherenceSummary({ adherence, status, isTruncated }) {
             {rangeSuffix}
           </Text>
           {unansweredCount > 0 && (
-            <Text variant="caption">
-              Includes {formatCount(unansweredCount, 'night')} recorded before it was added
-            </Text>
+            <Text variant="caption">{describeUnansweredNights(unansweredCount)}</Text>
           )}
         </View>
         <Text variant="caption" className="font-heading text-foreground">

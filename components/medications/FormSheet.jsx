@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
-import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
-import { Button } from '@/components/ui/Button';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 
 const TEXT_FIELD_NAMES = ['name', 'doseText'];
@@ -32,16 +31,7 @@ export function FormSheet({ title, form, mutation, fixedValues, children }) {
       hasUnsavedChanges={isDirty}
       isComplete={mutation.isSuccess}
       scrollRef={scrollRef}
-      footer={
-        <>
-          {mutation.isError && <SaveErrorNotice />}
-          <Button
-            label="Save"
-            isBusy={mutation.isPending || mutation.isSuccess}
-            onPress={() => submitForm()}
-          />
-        </>
-      }
+      footer={<SaveFooter mutations={[mutation]} onPress={submitForm} />}
     >
       {children}
     </Sheet>

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useDeleteMedication } from '@/hooks/useMedications';
 import { MedicationMenu } from './MedicationMenu';
 import { MedicationRow } from './MedicationRow';
@@ -32,10 +33,7 @@ export function MedicationCard({ medication, status, children }) {
         }
       />
       {deletion.isError && (
-        <Notice
-          tone="error"
-          message="That could not be deleted. Check that the phone has free space, then try again."
-        />
+        <Notice tone="error" message={`That could not be deleted. ${FREE_SPACE_ADVICE}`} />
       )}
       {children}
       {status !== 'stopped' && <MedicineNotice name={name} />}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
 import { useState } from 'react';
-import { QueryState } from '@/components/ui/QueryState';
+import { LoadingSheet } from '@/components/ui/LoadingSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useMedicationSource } from '@/hooks/useMedications';
@@ -34,11 +34,7 @@ export function MedicationLoader({ title, form, isIdOptional = false }) {
   const sourceQuery = useMedicationSource(id);
 
   if (!sourceQuery.data) {
-    return (
-      <Sheet title={title}>
-        <QueryState queries={[sourceQuery]} />
-      </Sheet>
-    );
+    return <LoadingSheet title={title} queries={[sourceQuery]} />;
   }
   return (
     <LoadedSheet

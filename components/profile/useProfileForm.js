@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
+import { useActiveProfile } from '@/context/ProfilesContext';
 import { getLastNightDate, getTonightDate } from '@/lib/nightDates';
 import { createProfileFormSchema } from '@/schemas/profileForm';
 
@@ -11,6 +12,7 @@ import { createProfileFormSchema } from '@/schemas/profileForm';
  * @param {string} [options.firstNightDate] The date of that profile's earliest record.
  */
 export function useProfileForm({ profile, firstNightDate } = {}) {
+  const activeProfile = useActiveProfile();
   const now = useNow();
   const { formatNight } = useDateFormats();
   const firstNight = firstNightDate && {
@@ -22,7 +24,7 @@ export function useProfileForm({ profile, firstNightDate } = {}) {
     resolver: zodResolver(createProfileFormSchema({ todayDate: getTonightDate(now), firstNight })),
     defaultValues: {
       nickname: profile?.nickname ?? '',
-      completedBy: profile?.completedBy ?? 'self',
+      completedBy: (profile ?? activeProfile)?.completedBy ?? 'self',
       treatmentStart: profile?.treatmentStart ?? getLastNightDate(now),
       birthYear: String(profile?.birthYear ?? ''),
       usesAlarm: profile?.usesAlarm ?? false,

@@ -1,3 +1,4 @@
+import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { DatabaseContext } from '@/context/DatabaseContext';
 import { ProfilesContext } from '@/context/ProfilesContext';
 import { NewerDatabaseError } from '@/db/migrations';
@@ -12,7 +13,7 @@ function OpenFailureScreen({ query }) {
       message={
         query.error instanceof NewerDatabaseError
           ? 'It was saved by a newer version of Morrow. Update the app to open it. Nothing has been deleted.'
-          : 'Nothing has been deleted. Check that the phone has free space, then try again.'
+          : `Nothing has been deleted. ${FREE_SPACE_ADVICE}`
       }
       onRetry={() => query.refetch()}
     />

@@ -1,6 +1,5 @@
-import { SaveErrorNotice } from '@/components/form/SaveErrorNotice';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { ProfileFields } from '@/components/profile/ProfileFields';
-import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { BaselineField } from './BaselineField';
 
@@ -19,14 +18,7 @@ export function ProfileSheet({ form, mutation, submitLabel, onSubmit, ...sheetPr
       hasUnsavedChanges={formState.isDirty}
       isComplete={mutation.isSuccess}
       footer={
-        <>
-          {mutation.isError && <SaveErrorNotice />}
-          <Button
-            label={submitLabel}
-            isBusy={mutation.isPending || mutation.isSuccess}
-            onPress={handleSubmit(onSubmit)}
-          />
-        </>
+        <SaveFooter label={submitLabel} mutations={[mutation]} onPress={handleSubmit(onSubmit)} />
       }
       {...sheetProps}
     >

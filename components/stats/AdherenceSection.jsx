@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { describeUnansweredNights } from '@/lib/adherence';
 import { formatCount, joinCaption } from '@/lib/text';
 
 function AdherenceRow({ medication, percent, takenCount, nightCount, unansweredCount }) {
@@ -27,12 +28,10 @@ function AdherenceRow({ medication, percent, takenCount, nightCount, unansweredC
             </Text>
           )}
         </View>
-        {hasNights && <ProgressBar fraction={percent / 100} color="medication" />}
+        {hasNights && <ProgressBar fraction={takenCount / nightCount} color="medication" />}
         <Text variant="caption">{joinCaption([medication.doseText, countsText])}</Text>
         {unansweredCount > 0 && (
-          <Text variant="caption">
-            Includes {formatCount(unansweredCount, 'night')} recorded before it was added.
-          </Text>
+          <Text variant="caption">{describeUnansweredNights(unansweredCount)}</Text>
         )}
       </View>
     </View>

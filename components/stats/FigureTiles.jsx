@@ -21,14 +21,13 @@ function FigureTile(figure) {
 export function FigureTiles({ summary, nightOutcomes }) {
   const { formatDate } = useDateFormats();
   const staleEndDate = getStaleStreakEndDate(nightOutcomes, useNow());
-  const endCaption = staleEndDate ? `, up to ${formatDate(staleEndDate, 'dayMonthShort')}` : '';
+  const dryStreak = getCurrentDryStreak(nightOutcomes);
+  const endCaption =
+    staleEndDate && dryStreak > 0 ? `, up to ${formatDate(staleEndDate, 'dayMonthShort')}` : '';
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <FigureTile
-        value={getCurrentDryStreak(nightOutcomes)}
-        label={`Current dry streak${endCaption}`}
-      />
+      <FigureTile value={dryStreak} label={`Current dry streak${endCaption}`} />
       <FigureTile value={summary.longestDryStreak} label="Longest dry streak" />
       <FigureTile
         value={formatWeeklyRate(summary.wetEpisodesPerWeek)}

@@ -44,7 +44,7 @@ export function RangeStats({ range, nightRecords, medications, nightOutcomes, on
           dateStyle={dateStyle}
         />
       )}
-      {summary.progress && <ProgressRow {...summary.progress} />}
+      {summary.progress && <ProgressRow {...summary.progress} dateStyle={dateStyle} />}
       {summary.adherence.length > 0 && <AdherenceSection adherence={summary.adherence} />}
       <ProgressSigns signs={summary} />
     </>

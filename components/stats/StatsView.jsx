@@ -18,7 +18,7 @@ const RANGE_OPTIONS = [
   { value: 7, label: '7 days' },
   { value: 30, label: '30 days' },
   { value: 90, label: '90 days' },
-  { value: null, label: 'All time' },
+  { value: 'all', label: 'All time' },
 ];
 
 function RangeLoader({ nightCount, nightOutcomes, onShowAllTime }) {
@@ -63,7 +63,7 @@ export function StatsView() {
           <RangeLoader
             nightCount={nightCount}
             nightOutcomes={nightOutcomes}
-            onShowAllTime={() => setNightCount(null)}
+            onShowAllTime={() => setNightCount('all')}
           />
         )}
       </QueryState>

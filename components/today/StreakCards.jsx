@@ -49,7 +49,7 @@ export function StreakCards({ dryStreak, checkInStreak, staleStreakEndDate }) {
         tone="dry"
         label="Dry streak"
         nightCount={dryStreak}
-        endCaption={endCaption}
+        endCaption={dryStreak > 0 && endCaption}
         href="/stats"
       />
       <StreakCard

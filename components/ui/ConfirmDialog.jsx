@@ -11,7 +11,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
-  function confirm() {
+  function handleConfirm() {
     onClose();
     onConfirm();
   }
@@ -21,7 +21,7 @@ export function ConfirmDialog({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
-        onPress={confirm}
+        onPress={handleConfirm}
       />
       <Button label={cancelLabel} variant="plain" onPress={onClose} />
     </Dialog>

@@ -1,5 +1,5 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { Fragment, useEffect } from 'react';
+import { Fragment, useEffect, useId } from 'react';
 import { Keyboard, Platform, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -24,6 +24,7 @@ const PLACEMENTS = {
  */
 export function Dialog({ title, message, placement = 'center', onClose, children }) {
   const { isLocked } = useAppLockState();
+  const dialogId = useId();
   const insets = useSafeAreaInsets();
   const { overlay, content } = PLACEMENTS[placement];
   const isAtBottom = placement === 'bottom';
@@ -38,7 +39,8 @@ export function Dialog({ title, message, placement = 'center', onClose, children
   return (
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">
       <AlertDialog.Portal>
-        <TopLayer>
+        {/* The portal host has no keys, so without one a dialog would reuse the previous one's state. */}
+        <TopLayer key={dialogId}>
           <ThemeScope className="absolute inset-0">
             <AlertDialog.Overlay
               className={twMerge('absolute inset-0 items-center bg-scrim', overlay)}

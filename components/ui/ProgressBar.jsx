@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { useAnimatedValue } from './useAnimatedValue';
 
 /**
  * Decorative: the figure that it shows must also be on screen as text.
@@ -10,12 +10,8 @@ import { useThemeColors } from '@/hooks/useThemeColors';
  */
 export function ProgressBar({ fraction, color }) {
   const colors = useThemeColors();
-  const shownFraction = useSharedValue(0);
-  const widthStyle = useAnimatedStyle(() => ({ width: `${shownFraction.get() * 100}%` }));
-
-  useEffect(() => {
-    shownFraction.set(withTiming(fraction));
-  }, [fraction, shownFraction]);
+  const animatedFraction = useAnimatedValue(fraction);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${animatedFraction.get() * 100}%` }));
 
   return (
     <View aria-hidden className="h-2 overflow-hidden rounded-full bg-muted">

@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -8,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardDialog } from './DiscardDialog';
 import { HeaderBar } from './HeaderBar';
 import { ScrollContent } from './ScrollContent';
+
+// Before iOS 26, the status bar above a sheet stands on black.
+const HAS_BLACK_BACKDROP = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
 
 function closeSheet() {
   if (router.canGoBack()) router.back();
@@ -55,6 +59,7 @@ export function Sheet({
       className="flex-1 bg-background"
       style={{ paddingTop: Platform.OS === 'ios' ? 4 : insets.top }}
     >
+      {HAS_BLACK_BACKDROP && <StatusBar style="light" />}
       <HeaderBar
         title={title}
         buttonIcon={X}

@@ -7,7 +7,13 @@ export const APP_QUESTIONS = [
   ]),
   createFaqItem('unrecorded-night', 'What if I missed a check-in?', [
     'That’s fine. Open Calendar, tap the grey night and fill it in. It counts towards your streaks and badges like any other.',
-    'To change a mistake, tap that night in the same way.',
+  ]),
+  createFaqItem('mistake', 'What if I entered something wrong?', [
+    'Open Calendar and tap that night to change it. If it should not be recorded at all, choose “Clear this night” at the end of the form. Your badges stay.',
+    'To correct a dose, open Medications and choose “Change dose”. After a pause in a medication, choose “Start again”.',
+  ]),
+  createFaqItem('reminders', 'Can Morrow remind me to check in?', [
+    'Yes. Switch on the daily reminder in Settings and choose a time. It comes only if last night is not recorded yet, and never says what the diary is for.',
   ]),
   createFaqItem('streaks', 'How are streaks counted?', [
     'Your dry streak is the number of dry nights in a row, up to the latest night you recorded. It starts again after a wet night, or after a night that isn’t recorded.',
@@ -30,6 +36,9 @@ export const APP_QUESTIONS = [
   ]),
   createFaqItem('new-phone', 'How do I move to a new phone?', [
     'On the old phone, open Settings and save a backup file. It holds every diary, so keep it somewhere private. On the new phone, choose to restore on Morrow’s first screen and pick that file.',
-    'If you use the account backup, sign in on the new phone with the same email address instead.',
+    'If you use the account backup, sign in on the new phone with the same email address instead. If you use the app lock, switch it on again there.',
+  ]),
+  createFaqItem('deletion', 'How do I delete a diary?', [
+    'To remove one person’s diary, open More, then Diaries. To delete everything, from this phone and from the account backup, open Settings and choose “Delete all data”.',
   ]),
 ];

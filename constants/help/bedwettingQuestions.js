@@ -62,7 +62,7 @@ export const ALARM_QUESTIONS = [
 export const MEDICINE_QUESTIONS = [
   createFaqItem('desmopressin', 'What does desmopressin do?', [
     'It is a medicine that helps your body make less wee at night, sometimes from the very first night. It helps about 7 in 10 people. Wetting often comes back when the medicine stops.',
-    'There is one rule to always follow: have only sips of drink from 1 hour before the dose until 8 hours after it. Too much fluid can cause seizures (fits).',
+    'Always follow the fluid rule: have only sips of drink from 1 hour before the dose until 8 hours after it. Too much fluid can cause seizures (fits). Skip it if you are being sick, have diarrhoea or have a fever.',
     'Your doctor or nurse checks how it is going after 4 weeks. If you keep taking it, there is a break of one week every 3 months.',
   ]),
   createFaqItem('illness', 'What if I’m ill, or miss a dose?', [

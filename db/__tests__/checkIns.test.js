@@ -66,10 +66,10 @@ describe('saveCheckIn', () => {
   });
 
   it.each([
-    [false, 'local'],
-    [true, 'pending'],
-  ])('with isSignedIn %s sets syncState to %s', async (isSignedIn, expectedState) => {
-    await database.write((connection) => setSetting(connection, 'isSignedIn', isSignedIn));
+    [null, 'local'],
+    ['session-1', 'pending'],
+  ])('with sessionId %s sets syncState to %s', async (sessionId, expectedState) => {
+    await database.write((connection) => setSetting(connection, 'sessionId', sessionId));
 
     await saveNight();
 

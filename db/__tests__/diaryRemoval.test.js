@@ -51,7 +51,7 @@ beforeEach(async () => {
 
 it('turns every record into a tombstone that is pending upload', async () => {
   const profileId = await seedFullDiary('Sam', DESMOPRESSIN);
-  await database.write((connection) => setSetting(connection, 'isSignedIn', true));
+  await database.write((connection) => setSetting(connection, 'sessionId', 'session-1'));
 
   await remove(profileId);
 

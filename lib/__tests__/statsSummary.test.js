@@ -9,7 +9,7 @@ describe('getStatsRange', () => {
   });
 
   it('begins all time at the treatment start', () => {
-    expect(getStatsRange(null, bounds)).toEqual({ from: '2027-01-01', to: '2027-01-10' });
+    expect(getStatsRange('all', bounds)).toEqual({ from: '2027-01-01', to: '2027-01-10' });
   });
 });
 

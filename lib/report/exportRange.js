@@ -15,9 +15,8 @@ export const MAX_EXPORT_YEARS = 2;
  * @param {{ treatmentStart: string, endDate: string }} bounds
  */
 export function getExportRange({ preset, customRange }, bounds) {
-  const selectedRange =
-    preset === 'custom' ? customRange : getStatsRange(preset === 'all' ? null : preset, bounds);
-  const { from, to } = intersectRanges(selectedRange, getStatsRange(null, bounds));
+  const selectedRange = preset === 'custom' ? customRange : getStatsRange(preset, bounds);
+  const { from, to } = intersectRanges(selectedRange, getStatsRange('all', bounds));
   const earliestDate = shiftPlainDate(formatPlainDate(subYears(parseISO(to), MAX_EXPORT_YEARS)), 1);
   return { range: { from: getLaterDate(from, earliestDate), to }, isCapped: from < earliestDate };
 }

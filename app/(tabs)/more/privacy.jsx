@@ -32,7 +32,7 @@ const TOPICS = [
     title: 'Your phone’s own backup',
     paragraphs: [
       Platform.OS === 'ios'
-        ? 'Morrow asks your iPhone to leave the diary out of iCloud backups. This has not been confirmed on a phone yet, so an iCloud backup may include it.'
+        ? 'Morrow asks your iPhone to leave the diary out of iCloud backups, but cannot promise that a backup never includes it.'
         : 'Morrow asks Android to leave the diary out of Google backups.',
       'Before you change phones, sign in or save a backup file.',
     ],
