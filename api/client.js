@@ -18,7 +18,7 @@ export class ApiError extends Error {
   }
 }
 
-function authorize(token) {
+function buildAuthorizationConfig(token) {
   return { headers: { Authorization: `Bearer ${token}` } };
 }
 
@@ -35,10 +35,11 @@ export function createApi(baseUrl) {
     /** @type {(body: Schemas['VerifyRequest']) => Promise<Schemas['VerifyResponse']>} */
     verifyCode: (body) => httpClient.post('/auth/verify', body),
     /** @type {(token: string, body: Schemas['SyncRequest']) => Promise<Schemas['SyncResponse']>} */
-    syncChanges: (token, body) => httpClient.post('/sync', body, authorize(token)),
+    syncChanges: (token, body) => httpClient.post('/sync', body, buildAuthorizationConfig(token)),
     /** @type {(token: string) => Promise<void>} */
-    deleteSession: (token) => httpClient.delete('/auth/session', authorize(token)),
+    deleteSession: (token) => httpClient.delete('/auth/session', buildAuthorizationConfig(token)),
     /** @type {(token: string) => Promise<void>} */
-    deleteAccountData: (token) => httpClient.delete('/account/data', authorize(token)),
+    deleteAccountData: (token) =>
+      httpClient.delete('/account/data', buildAuthorizationConfig(token)),
   };
 }

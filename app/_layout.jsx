@@ -6,7 +6,7 @@ import { RootStack } from '@/components/root/RootStack';
 export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
 
 // A sheet opened by a link or a reminder closes onto the tabs.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(home)' };
 
 SplashScreen.preventAutoHideAsync();
 

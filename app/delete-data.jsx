@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '@/api/client';
@@ -27,8 +26,6 @@ export default function DeleteDataScreen() {
   });
   const submit = handleSubmit(() => deletion.mutate({ isPhoneOnly: false }));
 
-  if (!hasProfile) return <Redirect href="/setup" />;
-
   const needsSignIn = deletion.error instanceof SignInRequiredError;
   const isBackupRemaining = needsSignIn || deletion.error instanceof ApiError;
 
@@ -36,6 +33,7 @@ export default function DeleteDataScreen() {
     <Sheet
       title="Delete all data"
       showsDiaryOwner={false}
+      isComplete={!hasProfile}
       footer={
         <>
           {deletion.isError && !isBackupRemaining && (

@@ -1,5 +1,5 @@
 /**
- * @typedef {import('@/lib/backupFile/diaries').Diary} Diary
+ * @typedef {import('@/lib/backupFile/diaries').BackupDiary} BackupDiary
  *
  * @typedef {Record<string, string | null>} TargetProfileIds From the id of a profile in the file
  *   to that of the same person on this phone, or to `null` for someone else.
@@ -29,7 +29,7 @@ async function findOwnerProfileId(connection, { profile, records }, localProfile
 /**
  * Pairs each diary that this phone already holds with its local profile.
  *
- * @param {Diary[]} diaries
+ * @param {BackupDiary[]} diaries
  * @returns {Promise<{ targetProfileIds: TargetProfileIds, localProfiles: object[] }>}
  */
 export async function matchDiaries(connection, diaries) {
@@ -80,7 +80,7 @@ async function restoreDiary(connection, { profile, records }, targetProfileId, n
 /**
  * Merges validated diaries; call it inside one `write`. Resolves to the number of records stored.
  *
- * @param {{ diaries: Diary[], targetProfileIds: TargetProfileIds }} restore
+ * @param {{ diaries: BackupDiary[], targetProfileIds: TargetProfileIds }} restore
  */
 export async function restoreDiaries(connection, { diaries, targetProfileIds }, now) {
   let storedCount = 0;

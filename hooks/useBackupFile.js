@@ -35,6 +35,6 @@ export function useOpenBackupFile() {
   });
 }
 
-export function useRestoreDiaries(onSuccess) {
-  return useDiaryMutation(restoreDiaries, { onSuccess });
+export function useRestoreDiaries() {
+  return useDiaryMutation(restoreDiaries);
 }

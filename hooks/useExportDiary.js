@@ -8,7 +8,7 @@ import { getExportRange } from '@/lib/report/exportRange';
 import { useDiaryQuery } from './useDiaryQuery';
 
 /**
- * The active profile's `Diary` for a range, with `isCapped`. It reads only while its screen is in
+ * The active profile's `ExportDiary` for a range, with `isCapped`. It reads only while its screen is in
  * focus, so that a check-in on another tab does not reload two years of nights.
  *
  * @param {Parameters<typeof getExportRange>[0]} selection

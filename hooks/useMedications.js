@@ -14,14 +14,14 @@ import { useDiaryQuery } from './useDiaryQuery';
 import { useDiaryRange } from './useDiaryRange';
 
 /** The medication cards count this many nights, so a long history does not slow them down. */
-export const RECENT_NIGHT_COUNT = 90;
+export const ADHERENCE_NIGHT_COUNT = 90;
 
 /**
- * Reads one night more than `RECENT_NIGHT_COUNT`, since a range can end last night or tonight. Key
+ * Reads one night more than `ADHERENCE_NIGHT_COUNT`, since a range can end last night or tonight. Key
  * the caller by the profile's id, as for `useDiaryRange`.
  */
 export function useMedicationOverview() {
-  return useDiaryRange(getTrailingRange(getTonightDate(useNow()), RECENT_NIGHT_COUNT + 1));
+  return useDiaryRange(getTrailingRange(getTonightDate(useNow()), ADHERENCE_NIGHT_COUNT + 1));
 }
 
 export function useMedicationSource(medicationId) {

@@ -4,14 +4,14 @@ import { useNow } from '@/context/ClockContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { useProfiles } from '@/context/ProfilesContext';
 import { createReminderReconciler } from './createReminderReconciler';
-import { useRecentNights } from './useRecentNights';
+import { useReminderRangeNights } from './useReminderRangeNights';
 
 /** Keeps the scheduled reminders current, and returns the value of RemindersContext. */
 export function useReminderReconciliation() {
   const { notifications } = useAdapters();
   const database = useDatabase();
   const profiles = useProfiles();
-  const { data: recentNights } = useRecentNights();
+  const { data: recordedNights } = useReminderRangeNights();
   // `now` changes on each return to the foreground, when the permission or time zone may have too.
   const now = useNow();
 
@@ -24,7 +24,7 @@ export function useReminderReconciliation() {
 
   useEffect(() => {
     reconcile();
-  }, [reconcile, profiles, recentNights, now]);
+  }, [reconcile, profiles, recordedNights, now]);
 
   // Removing the last diary unmounts the tabs before the effect above sees the empty list.
   useEffect(() => () => void reconcile(), [reconcile]);

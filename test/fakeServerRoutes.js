@@ -6,8 +6,9 @@ const MAX_SEND_COUNT = 10;
 const MAX_ATTEMPT_COUNT = 10;
 const CODE_LIFETIME_MS = 10 * 60_000;
 
-const respond = (status, data = '') => ({ status, data });
-const refuse = (status, message, details) => respond(status, { message, ...details });
+const createResponse = (status, data = '') => ({ status, data });
+const createErrorResponse = (status, message, details) =>
+  createResponse(status, { message, ...details });
 
 /** The backup server's routes over in-memory state. The contract suite holds them to the real ones. */
 export function createFakeRoutes() {
@@ -21,7 +22,8 @@ export function createFakeRoutes() {
 
   function requestCode({ body: { email } }) {
     const entry = codesByEmail.get(email) ?? { sendCount: 0, attemptCount: 0 };
-    if (entry.sendCount === MAX_SEND_COUNT) return refuse(429, 'Too many codes requested');
+    if (entry.sendCount === MAX_SEND_COUNT)
+      return createErrorResponse(429, 'Too many codes requested');
     issuedCodeCount += 1;
     codesByEmail.set(email, {
       ...entry,
@@ -29,14 +31,16 @@ export function createFakeRoutes() {
       code: String(123455 + issuedCodeCount),
       expiresAt: Date.now() + CODE_LIFETIME_MS,
     });
-    return respond(204);
+    return createResponse(204);
   }
 
   function verifyCode({ body: { email, code } }) {
     const entry = codesByEmail.get(email) ?? { attemptCount: 0 };
     entry.attemptCount += 1;
-    if (entry.attemptCount > MAX_ATTEMPT_COUNT) return refuse(429, 'Too many attempts');
-    if (entry.code !== code || entry.expiresAt <= Date.now()) return refuse(400, 'Invalid code');
+    if (entry.attemptCount > MAX_ATTEMPT_COUNT)
+      return createErrorResponse(429, 'Too many attempts');
+    if (entry.code !== code || entry.expiresAt <= Date.now())
+      return createErrorResponse(400, 'Invalid code');
     entry.expiresAt = 0;
 
     const account = accountsByEmail.get(email) ?? { id: randomUUID(), email, rowsById: new Map() };
@@ -46,15 +50,16 @@ export function createFakeRoutes() {
     const profiles = listRows(account)
       .map(({ change }) => change)
       .filter(({ type, deleted }) => type === 'profile' && !deleted);
-    return respond(200, { token, accountId: account.id, profiles });
+    return createResponse(200, { token, accountId: account.id, profiles });
   }
 
   function syncChanges({ account, body: { since, changes } }) {
-    if (changes.length > PAGE_SIZE) return refuse(400, 'Too many changes');
+    if (changes.length > PAGE_SIZE) return createErrorResponse(400, 'Too many changes');
     const invalidChange = changes.find(
       (change) => 'syncState' in change || !RECORD_SCHEMAS[change.type].safeParse(change).success,
     );
-    if (invalidChange) return refuse(400, 'Invalid change', { recordId: invalidChange.id });
+    if (invalidChange)
+      return createErrorResponse(400, 'Invalid change', { recordId: invalidChange.id });
 
     for (const change of changes) {
       if (account.rowsById.get(change.id)?.change.updatedAt >= change.updatedAt) continue;
@@ -68,7 +73,7 @@ export function createFakeRoutes() {
     }
     const rows = listRows(account).filter(({ serverTime }) => since === null || serverTime > since);
     const page = rows.slice(0, PAGE_SIZE);
-    return respond(200, {
+    return createResponse(200, {
       changes: page.map(({ change }) => change),
       serverTime: page.at(-1)?.serverTime ?? since,
       hasMore: rows.length > PAGE_SIZE,
@@ -77,7 +82,7 @@ export function createFakeRoutes() {
 
   function deleteSession({ token }) {
     accountsByToken.delete(token);
-    return respond(204);
+    return createResponse(204);
   }
 
   function deleteAccountData({ account }) {
@@ -85,12 +90,12 @@ export function createFakeRoutes() {
     for (const [token, { id }] of accountsByToken) {
       if (id === account.id) accountsByToken.delete(token);
     }
-    return respond(204);
+    return createResponse(204);
   }
 
   const requireSession = (handler) => (request) => {
     const account = accountsByToken.get(request.token);
-    return account ? handler({ ...request, account }) : refuse(401, 'Invalid token');
+    return account ? handler({ ...request, account }) : createErrorResponse(401, 'Invalid token');
   };
 
   return {

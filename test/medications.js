@@ -2,7 +2,7 @@ import { listMedications } from '@/db/medications';
 import { shiftPlainDate } from '@/lib/plainDates';
 import { buildDose, buildNightRecord } from './builders';
 import { DESMOPRESSIN } from './diaries';
-import { enterText, press } from './renderApp';
+import { press } from './renderApp';
 
 /**
  * The `diaries` option of `renderApp` for one diary with DESMOPRESSIN.
@@ -26,10 +26,4 @@ export function readMedications({ database, profileIds }, profileId = profileIds
 export async function chooseMenuAction(title) {
   await press('Options for Desmopressin 120 mcg');
   await press(new RegExp(`^${title},`));
-}
-
-export async function pickDate(title, date) {
-  await press(new RegExp(`^${title},`));
-  await enterText(title, date);
-  await press('Done');
 }

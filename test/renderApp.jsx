@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { TAB_ROLE } from '@/components/root/TabBar';
 import { AdaptersContext } from '@/context/AdaptersContext';
 import { prepareDatabase } from '@/db/database';
 import { seedDiary } from '@/dev/samples/seedDiary';
@@ -81,4 +82,15 @@ export async function press(name, role = 'button') {
 export async function enterText(label, text) {
   await userEvent.paste(screen.getByLabelText(label), text);
   await waitUntilSettled();
+}
+
+export function openTab(name) {
+  return press(name, TAB_ROLE);
+}
+
+/** Sets the date or time of the row titled `title`. */
+export async function pickValue(title, value) {
+  await press(new RegExp(`^${title}`));
+  await enterText(title, value);
+  await press('Done');
 }

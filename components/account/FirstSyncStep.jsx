@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
@@ -14,12 +13,6 @@ import { formatCount } from '@/lib/text';
 import { AccountSheet } from './AccountSheet';
 import { SignOutErrorNotice } from './SignOutErrorNotice';
 import { TransferMessage } from './TransferMessage';
-
-/** The tabs are not in a stack that began at Setup, so they replace what is left of it. */
-function openToday() {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
-}
 
 /** @param {{ status: import('@/db/account').BackupStatus, isRestore: boolean }} props */
 export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) {
@@ -40,8 +33,8 @@ export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) 
           title="You are signed in"
           message={`${account.email} has no diary yet. Set one up, and it will be backed up as you go.`}
         >
-          <Button label="Set up a diary" onPress={() => router.dismissTo('/setup')} />
           {signOut.isError && <SignOutErrorNotice />}
+          <Button label="Set up a diary" onPress={() => setIsComplete(true)} />
           <Button label="Use a different email" variant="plain" onPress={() => signOut.mutate()} />
         </StateMessage>
       );
@@ -54,7 +47,7 @@ export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) 
           title={isRestore ? 'Your diary is back' : 'Backup is on'}
           message={`This phone holds ${nightsText}. Each new check-in is backed up to ${account.email}.`}
         >
-          <Button label="Done" onPress={() => (isRestore ? openToday() : setIsComplete(true))} />
+          <Button label="Done" onPress={() => setIsComplete(true)} />
         </StateMessage>
       );
     }

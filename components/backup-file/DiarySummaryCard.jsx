@@ -16,7 +16,7 @@ function Figure({ count, noun }) {
   );
 }
 
-/** @param {{ diary: import('@/lib/backupFile/diaries').Diary }} props */
+/** @param {{ diary: import('@/lib/backupFile/diaries').BackupDiary }} props */
 export function DiarySummaryCard({ diary }) {
   const { formatRange } = useDateFormats();
   const { nightCount, nightRange, medicationCount, badgeCount } = summarizeDiary(diary);

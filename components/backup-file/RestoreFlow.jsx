@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { SamePersonQuestion } from '@/components/account/SamePersonQuestion';
 import { TransferMessage } from '@/components/account/TransferMessage';
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/ToastHost';
 import { useRestoreDiaries } from '@/hooks/useBackupFile';
 import { findUnansweredQuestion } from '@/lib/profileMatching';
 import { PreviewStep } from './PreviewStep';
-import { getRestoredTitle, RestoredStep } from './RestoredStep';
+import { RestoredStep } from './RestoredStep';
 import { RestoreSheet } from './RestoreSheet';
 
 /** Shows a validated file, asks each open question, then restores. Until then nothing is written. */
@@ -14,10 +13,7 @@ export function RestoreFlow({ backup, onChooseFile }) {
   const { diaries, localProfiles } = backup;
   const fileProfiles = diaries.map(({ profile }) => profile);
   const [question, setQuestion] = useState(null);
-  const restore = useRestoreDiaries(() => {
-    // A restore from Welcome opens Today at once, so a toast replaces the last step.
-    if (localProfiles.length === 0) showToast({ title: getRestoredTitle(diaries) });
-  });
+  const restore = useRestoreDiaries();
 
   function askOrRestore(targetProfileIds) {
     const nextQuestion = findUnansweredQuestion(fileProfiles, localProfiles, targetProfileIds);

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { DiarySummaryCard } from './DiarySummaryCard';
 import { RestoreSheet } from './RestoreSheet';
 
-export function getRestoredTitle(diaries) {
+function getRestoredTitle(diaries) {
   return diaries.length === 1 ? 'Your diary is back' : 'Your diaries are back';
 }
 

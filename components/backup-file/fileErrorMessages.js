@@ -42,7 +42,7 @@ const RECORD_NOUNS = {
   achievement: 'Badge',
 };
 
-const RECORD_FAULTS = {
+const RECORD_ERRORS = {
   duplicateId: 'appears twice',
   mismatchedId: 'has been altered and no longer matches its id',
   missingParent: 'belongs to a diary or night that is not in the file',
@@ -53,11 +53,11 @@ const FORMAT_HINTS = {
   datetime: 'Times must be in UTC and look like 2027-01-31T07:30:00.000Z.',
 };
 
-function describeDamage({ code, path }) {
+function describeInvalidRecord({ code, path }) {
   const [, recordType, index, field] = path;
   if (index === undefined) return `The file’s “${path.at(-1)}” is missing or not valid.`;
   const fieldFault = field ? `has a missing or invalid “${field}”` : 'is not valid';
-  return `${RECORD_NOUNS[recordType]} ${index + 1} ${RECORD_FAULTS[code] ?? fieldFault}.`;
+  return `${RECORD_NOUNS[recordType]} ${index + 1} ${RECORD_ERRORS[code] ?? fieldFault}.`;
 }
 
 /** @returns {{ title: string, message: string }} */
@@ -66,7 +66,7 @@ export function describeFileError(error) {
   return (
     FILE_MESSAGES[error.code] ?? {
       title: 'This backup is damaged',
-      message: `${describeDamage(error)} ${FORMAT_HINTS[error.format] ?? 'Try another copy of the file.'}`,
+      message: `${describeInvalidRecord(error)} ${FORMAT_HINTS[error.format] ?? 'Try another copy of the file.'}`,
     }
   );
 }

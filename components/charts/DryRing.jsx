@@ -2,9 +2,9 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
+import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { getRingGeometry } from '@/lib/chartGeometry';
-import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 
 const BASE_SIZE = 116;
 const STROKE_WIDTH = 13;

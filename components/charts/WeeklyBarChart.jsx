@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 import { getAxisLabelOffset, getBarLayout, hasAxisLabel } from '@/lib/chartGeometry';
 import { DAYS_PER_WEEK } from '@/lib/plainDates';
-import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 import { PLOT_HEIGHT, WeeklyBar } from './WeeklyBar';
 
 // The 14 weeks that 90 days can touch fit a 390 pt screen.

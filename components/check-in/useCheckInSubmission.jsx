@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { showBadgeToast } from '@/components/achievements/showBadgeToast';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/ToastHost';
 import { useAdapters } from '@/context/AdaptersContext';
+import { useDateFormats } from '@/context/LocaleContext';
 import { useSaveCheckIn } from '@/hooks/useCheckIn';
 import { buildCheckIn } from '@/lib/checkIns';
-import { isNightInProgress } from '@/lib/nightDates';
+import { getLastNightDate, isNightInProgress } from '@/lib/nightDates';
 
 /**
  * Saves a check-in, quick or full, and celebrates its badges. Render `confirmationDialog`: it asks
@@ -14,11 +16,16 @@ import { isNightInProgress } from '@/lib/nightDates';
  */
 export function useCheckInSubmission(source) {
   const { haptics } = useAdapters();
+  const { formatNight } = useDateFormats();
   const [unconfirmedCheckIn, setUnconfirmedCheckIn] = useState(null);
   const saving = useSaveCheckIn((definitions) => {
-    if (definitions.length === 0) return;
-    showBadgeToast(definitions);
-    haptics.playSuccess().catch((error) => console.warn('haptics.playSuccess failed', error));
+    if (definitions.length > 0) {
+      showBadgeToast(definitions);
+      haptics.playSuccess().catch((error) => console.warn('haptics.playSuccess failed', error));
+    } else if (source.nightDate < getLastNightDate(new Date())) {
+      // Today, where saving leads, may not show an earlier night.
+      showToast({ title: 'Night saved', message: formatNight(source.nightDate) });
+    }
   });
 
   function submitAnswers(answers) {

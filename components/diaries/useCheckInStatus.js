@@ -1,12 +1,12 @@
 import { useNow } from '@/context/ClockContext';
-import { useRecentNights } from '@/hooks/useRecentNights';
+import { useReminderRangeNights } from '@/hooks/useReminderRangeNights';
 import { getLastNightDate } from '@/lib/nightDates';
 import { getCheckInStatus } from '@/lib/reminders';
 
 /** The `getCheckInStatus` of last night, or `null` until it has been read. */
 export function useCheckInStatus(profile) {
   const lastNightDate = getLastNightDate(useNow());
-  const { data: recentNights } = useRecentNights();
+  const { data: recordedNights } = useReminderRangeNights();
 
-  return recentNights ? getCheckInStatus(profile, lastNightDate, recentNights) : null;
+  return recordedNights ? getCheckInStatus(profile, lastNightDate, recordedNights) : null;
 }

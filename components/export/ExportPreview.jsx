@@ -30,7 +30,7 @@ function ReportPreview({ diary, format }) {
   );
 }
 
-/** @param {{ diary: import('@/lib/report/sharedDiary').Diary, format: 'pdf' | 'csv' }} props */
+/** @param {{ diary: import('@/lib/report/sharedDiary').ExportDiary, format: 'pdf' | 'csv' }} props */
 export function ExportPreview({ diary, format }) {
   if (diary.nightRecords.length > 0) return <ReportPreview diary={diary} format={format} />;
 

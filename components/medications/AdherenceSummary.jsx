@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { RECENT_NIGHT_COUNT } from '@/hooks/useMedications';
+import { ADHERENCE_NIGHT_COUNT } from '@/hooks/useMedications';
 import { describeUnansweredNights } from '@/lib/adherence';
 import { formatCount } from '@/lib/text';
 
@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/text';
  * @param {boolean} props.isTruncated Whether the medication started before the counted nights.
  */
 export function AdherenceSummary({ adherence, status, isTruncated }) {
-  const rangeSuffix = isTruncated ? ` in the last ${RECENT_NIGHT_COUNT} days` : '';
+  const rangeSuffix = isTruncated ? ` in the last ${ADHERENCE_NIGHT_COUNT} days` : '';
 
   if (!adherence?.nightCount) {
     if (status !== 'active') return null;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/context/ClockContext';
-import { RECENT_NIGHT_COUNT } from '@/hooks/useMedications';
+import { ADHERENCE_NIGHT_COUNT } from '@/hooks/useMedications';
 import { listAdherence } from '@/lib/adherence';
 import { getMedicationStatus } from '@/lib/medicationPeriods';
 import { getRangeEndDate, getTonightDate } from '@/lib/nightDates';
@@ -13,7 +13,7 @@ const SECTION_TITLES = { active: 'Taking now', upcoming: 'Not started yet', stop
 
 export function MedicationSections({ medications, nightRecords }) {
   const now = useNow();
-  const range = getTrailingRange(getRangeEndDate(nightRecords, now), RECENT_NIGHT_COUNT);
+  const range = getTrailingRange(getRangeEndDate(nightRecords, now), ADHERENCE_NIGHT_COUNT);
 
   function renderCard(medication, status) {
     const [adherence] = listAdherence(nightRecords, [medication], range);

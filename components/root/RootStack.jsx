@@ -5,15 +5,13 @@ import { useActiveProfile } from '@/context/ProfilesContext';
 import { useSharedFileCleanup } from '@/hooks/useSharedFileCleanup';
 import { useSplashDismissal } from '@/hooks/useSplashDismissal';
 
-const FULL_SCREEN = { presentation: 'card', animation: 'fade' };
-
 /** A component of its own, so that each fetch re-renders nothing else. */
 function SplashDismissal() {
   useSplashDismissal();
   return null;
 }
 
-/** Every route is a sheet, except the tabs and Setup. */
+/** Every route is a sheet, except `(home)`, which holds the tabs and Setup. */
 export function RootStack() {
   const hasProfile = useActiveProfile() !== null;
   useSharedFileCleanup();
@@ -21,8 +19,8 @@ export function RootStack() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false, presentation: 'modal' }}>
+        <Stack.Screen name="(home)" options={{ presentation: 'card' }} />
         <Stack.Protected guard={hasProfile}>
-          <Stack.Screen name="(tabs)" options={FULL_SCREEN} />
           <Stack.Screen name="check-in" />
           <Stack.Screen name="edit-profile" />
           <Stack.Screen name="add-diary" />
@@ -30,9 +28,6 @@ export function RootStack() {
           <Stack.Screen name="change-dose" />
           <Stack.Screen name="restart-medication" />
           <Stack.Screen name="stop-medication" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasProfile}>
-          <Stack.Screen name="setup" options={FULL_SCREEN} />
         </Stack.Protected>
       </Stack>
       <ToastHost />

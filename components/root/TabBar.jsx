@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +16,9 @@ export const TABS = {
   achievements: { label: 'Achievements', icon: Award },
   more: { label: 'More', icon: LayoutGrid },
 };
+
+// VoiceOver has no trait for the `tab` role and would read a tab as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the default bar, it sizes each tab by its label, so "Achievements" fits at 320 pt. */
 export function TabBar({ state, navigation, insets }) {
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(route, isSelected)}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
+import { openMoreScreen } from '@/components/ui/moreShortcuts';
 import { QueryState } from '@/components/ui/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -48,7 +48,7 @@ export function StatsView() {
           label="Export"
           color="primary"
           className="-my-1 -mr-1 bg-card"
-          onPress={() => router.navigate('/more/export', { withAnchor: true })}
+          onPress={() => openMoreScreen('/more/export', 'stats')}
         />
       }
     >

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Pill from 'lucide-react-native/icons/pill';
 import { View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { openMoreScreen } from '@/components/ui/moreShortcuts';
 import { Text } from '@/components/ui/Text';
 
 const SHORTCUTS = [
@@ -19,7 +19,7 @@ export function Shortcuts() {
       {SHORTCUTS.map(({ label, icon, href }) => (
         <PressableCard
           key={href}
-          onPress={() => router.navigate(href, { withAnchor: true })}
+          onPress={() => openMoreScreen(href, 'today')}
           className="min-h-12 grow flex-row items-center justify-center gap-2 rounded-2xl px-3 py-2"
         >
           <Icon as={icon} color="primary" size={18} />

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { openMoreScreen } from '@/components/ui/moreShortcuts';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
@@ -31,7 +31,7 @@ export function TodayHeader() {
           icon={Settings}
           label="Settings"
           className="-mr-1 -mt-3 bg-overlay-button"
-          onPress={() => router.navigate('/more/settings', { withAnchor: true })}
+          onPress={() => openMoreScreen('/more/settings', 'today')}
         />
       </View>
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>

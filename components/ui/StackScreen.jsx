@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBar } from './HeaderBar';
+import { useReturnToOrigin } from './moreShortcuts';
 import { ScrollContent } from './ScrollContent';
 
 /**
@@ -14,6 +15,7 @@ import { ScrollContent } from './ScrollContent';
  */
 export function StackScreen({ title, showsDiaryOwner = true, footer, children }) {
   const insets = useSafeAreaInsets();
+  useReturnToOrigin();
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>

@@ -11,9 +11,7 @@ export function useAnimatedValue(targetValue) {
   const value = useSharedValue(0);
 
   useEffect(() => {
-    value.set(
-      withTiming(targetValue, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }),
-    );
+    value.set(withTiming(targetValue, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
   }, [targetValue, value]);
 
   return value;

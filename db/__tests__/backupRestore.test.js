@@ -21,10 +21,11 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-const listRows = async (phone) => (await Promise.all(RECORD_TYPES.map(phone.listRecords))).flat();
+const listRows = async (targetDevice) =>
+  (await Promise.all(RECORD_TYPES.map(targetDevice.listRecords))).flat();
 const listDistinctValues = (rows, field) => [...new Set(rows.map((row) => row[field]))];
-const listNights = async (phone) =>
-  (await phone.database.read(listBackupRecords)).nightRecord.map(
+const listNights = async (targetDevice) =>
+  (await targetDevice.database.read(listBackupRecords)).nightRecord.map(
     ({ nightDate, outcome }) => `${nightDate} ${outcome}`,
   );
 
@@ -94,7 +95,7 @@ it('marks restored records pending while signed in', async () => {
   expect(listDistinctValues(await listRows(device), 'syncState')).toEqual(['pending']);
 });
 
-it('brings a removed diary back on every phone, even with the clock behind', async () => {
+it('restores a removed diary on every phone, even with the clock behind', async () => {
   const otherDevice = await createTestDevice(server);
   await device.signIn();
   await restoreBackupText(device, text);

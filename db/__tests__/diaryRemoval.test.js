@@ -40,7 +40,7 @@ async function listAllRecords(clause = '') {
   return records.flat();
 }
 
-const remove = (profileId) =>
+const removeProfileDiary = (profileId) =>
   database.write((connection) => removeDiary(connection, profileId, NOW));
 const readDraft = (profileId) =>
   database.read((connection) => getNightDraft(connection, profileId, '2027-01-11'));
@@ -53,7 +53,7 @@ it('turns every record into a tombstone that is pending upload', async () => {
   const profileId = await seedFullDiary('Sam', DESMOPRESSIN);
   await database.write((connection) => setSetting(connection, 'sessionId', 'session-1'));
 
-  await remove(profileId);
+  await removeProfileDiary(profileId);
 
   expect(await listAllRecords()).toMatchObject(
     Array(5).fill({ deleted: true, syncState: 'pending' }),
@@ -61,7 +61,7 @@ it('turns every record into a tombstone that is pending upload', async () => {
 });
 
 it('keeps no nickname, note or medication name', async () => {
-  await remove(await seedFullDiary('Sam', DESMOPRESSIN));
+  await removeProfileDiary(await seedFullDiary('Sam', DESMOPRESSIN));
 
   expect(JSON.stringify(await listAllRecords())).not.toMatch(/Sam|Desmopressin/);
 });
@@ -70,7 +70,7 @@ it('leaves the records of another diary unchanged', async () => {
   await seedFullDiary('Sam', DESMOPRESSIN);
   const expectedRecords = await listAllRecords();
 
-  await remove(await seedFullDiary('Robin', OXYBUTYNIN));
+  await removeProfileDiary(await seedFullDiary('Robin', OXYBUTYNIN));
 
   expect(await listAllRecords('WHERE deleted = 0')).toEqual(expectedRecords);
 });
@@ -79,7 +79,7 @@ it('deletes only the drafts of the removed diary', async () => {
   const samId = await seedFullDiary('Sam', DESMOPRESSIN);
   const robinId = await seedFullDiary('Robin', OXYBUTYNIN);
 
-  await remove(robinId);
+  await removeProfileDiary(robinId);
 
   expect([await readDraft(samId), await readDraft(robinId)]).toEqual([DRAFT, null]);
 });
@@ -87,7 +87,7 @@ it('deletes only the drafts of the removed diary', async () => {
 it('activates a remaining diary', async () => {
   await seedFullDiary('Sam', DESMOPRESSIN);
 
-  await remove(await seedFullDiary('Robin', OXYBUTYNIN));
+  await removeProfileDiary(await seedFullDiary('Robin', OXYBUTYNIN));
 
   expect((await database.read(getProfileSelection)).activeProfile.nickname).toBe('Sam');
 });

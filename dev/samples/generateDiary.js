@@ -20,20 +20,20 @@ function createRandom(seed) {
 
 /** @param {number} progress 0 on the first night to 1 on the last; nights get drier with it. */
 function generateAnswers({ progress, usesAlarm, random }) {
-  const pick = (values) => values[Math.floor(random() * values.length)];
+  const pickRandom = (values) => values[Math.floor(random() * values.length)];
   const isWet = random() > 0.15 + 0.75 * progress;
   const isEarly = random() > progress;
   return {
     outcome: isWet ? 'wet' : 'dry',
-    wetEpisodes: isWet ? pick(isEarly ? [1, 2, 2, 3] : [1]) : 0,
-    wetPatchSize: isWet ? pick(isEarly ? ['medium', 'large'] : ['small', 'medium']) : null,
+    wetEpisodes: isWet ? pickRandom(isEarly ? [1, 2, 2, 3] : [1]) : 0,
+    wetPatchSize: isWet ? pickRandom(isEarly ? ['medium', 'large'] : ['small', 'medium']) : null,
     wokeToToilet: random() < 0.4 * progress,
     alarmTriggered: usesAlarm ? isWet : null,
     wokeToAlarm: usesAlarm && isWet ? !isEarly : null,
-    fluidsMl: pick([null, 100, 150, 200, 300]),
-    lastDrinkTime: pick([null, '18:00', '18:30', '19:00']),
-    mood: pick(isWet ? [2, 3, 4] : [3, 4, 5]),
-    note: random() < 0.08 ? pick(NOTES) : '',
+    fluidsMl: pickRandom([null, 100, 150, 200, 300]),
+    lastDrinkTime: pickRandom([null, '18:00', '18:30', '19:00']),
+    mood: pickRandom(isWet ? [2, 3, 4] : [3, 4, 5]),
+    note: random() < 0.08 ? pickRandom(NOTES) : '',
   };
 }
 

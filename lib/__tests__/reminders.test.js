@@ -130,7 +130,7 @@ describe('getReminderTarget', () => {
     expect(target).toEqual({ profileId: 'robin', isDue: false });
   });
 
-  it('passes over a profile whose treatment started after the night', () => {
+  it('skips a profile whose treatment started after the night', () => {
     const target = getTarget({
       profiles: [{ ...EARLY_ROBIN, id: 'alex', treatmentStart: '2027-01-11' }, EARLY_ROBIN],
       recordedNights: [buildRecordedNight(EARLY_ROBIN)],

@@ -1,10 +1,10 @@
 import { getEarlierDate, getLaterDate } from '@/lib/plainDates';
 
-/** @typedef {{ profile: object, records: import('@/lib/reassignRecords').DiaryRecords }} Diary */
+/** @typedef {{ profile: object, records: import('@/lib/reassignRecords').DiaryRecords }} BackupDiary */
 
 /**
  * @param {import('@/schemas/backupFile').BackupRecords} records With every parent present.
- * @returns {Diary[]}
+ * @returns {BackupDiary[]}
  */
 export function groupByDiary({ profile: profiles, ...childRecords }) {
   const diaries = profiles.map((profile) => ({
@@ -24,7 +24,7 @@ export function groupByDiary({ profile: profiles, ...childRecords }) {
   return diaries;
 }
 
-/** @param {Diary} diary */
+/** @param {BackupDiary} diary */
 export function summarizeDiary({ records: { nightRecord, medication, achievement } }) {
   const nightDates = nightRecord.map(({ nightDate }) => nightDate);
   return {

@@ -31,7 +31,7 @@ function formatDoses(doses) {
 /**
  * One row for each recorded night. Excel reads the file as UTF-8 only with the byte order mark.
  *
- * @param {import('./sharedDiary').Diary} diary
+ * @param {import('./sharedDiary').ExportDiary} diary
  */
 export function buildCsv({ profile: { nickname }, nightRecords }) {
   const fields = [...CLINICAL_COLUMNS, ...(nickname ? ['nickname'] : []), ...METADATA_COLUMNS];

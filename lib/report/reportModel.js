@@ -21,7 +21,7 @@ function describePatient({ profile, range }, { formatDate }) {
 /**
  * Everything that the preview and the PDF show.
  *
- * @param {import('./sharedDiary').Diary} diary Holds at least one record.
+ * @param {import('./sharedDiary').ExportDiary} diary Holds at least one record.
  * @param {{ locale: import('@/lib/dateFormats').Locale, dateFormats: object }} localization
  */
 export function buildReport(diary, { locale: { firstWeekday }, dateFormats }) {

@@ -1,7 +1,7 @@
 import { createNicknameRedactor } from './nicknameRedaction';
 
 /**
- * @typedef {object} Diary
+ * @typedef {object} ExportDiary
  * @property {object} profile
  * @property {import('@/lib/plainDates').DateRange} range
  * @property {object[]} nightRecords The range's records, oldest first, each with its `doses`.
@@ -37,8 +37,8 @@ function omitNickname({ profile, range, nightRecords, medications }) {
 /**
  * The part of `diary` that may leave the phone. The preview and both formats read nothing else.
  *
- * @param {Diary} diary
- * @returns {Diary} Its `profile.nickname` is `null` without `includeNickname`.
+ * @param {ExportDiary} diary
+ * @returns {ExportDiary} Its `profile.nickname` is `null` without `includeNickname`.
  */
 export function getSharedDiary(diary, { includeNickname, includeNotes }) {
   const notedDiary = includeNotes ? diary : omitNotes(diary);

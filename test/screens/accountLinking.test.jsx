@@ -32,7 +32,20 @@ beforeEach(() => {
 });
 afterEach(() => server.stop());
 
-describe('from Welcome', () => {
+it('does not offer one account diary to two diaries of this phone', async () => {
+  await backUpFromOtherDevice(server, ACCOUNT_DIARY);
+  const { database } = await renderAppWithServer(server, {
+    diaries: [{ profile: { nickname: 'Sammy' } }, { profile: { nickname: 'Robin' } }],
+  });
+  await openRoute('/sign-in');
+  await submitCredentials(server);
+
+  await answerQuestion(/^Same person as Sam/);
+
+  expect(await listNicknames(database)).toEqual(['Robin', 'Sam']);
+});
+
+describe('from Setup', () => {
   beforeEach(async () => {
     await renderAppWithServer(server, { diaries: [] });
     await openRoute('/sign-in');

@@ -27,7 +27,7 @@ it('announces several unlocks in one toast', async () => {
 it.each([
   ['unlocks a badge', '', 1],
   ['unlocks none', 'W', 0],
-])('counts the haptic ticks of a check-in that %s', async (_, pattern, expectedCount) => {
+])('counts the playSuccess calls of a check-in that %s', async (_, pattern, expectedCount) => {
   const { adapters } = await renderApp({ diaries: buildDiaries('2027-01-09', pattern) });
 
   await press('Dry');

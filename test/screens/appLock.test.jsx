@@ -108,7 +108,7 @@ describe('at launch', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/could not confirm/);
   });
 
-  it('opens on a phone whose passcode was removed, and warns in Settings', async () => {
+  it('opens Settings with a warning on a phone whose passcode was removed', async () => {
     await renderWithLock('unavailable', { url: '/more/settings' });
 
     expect(screen.getByText(/This phone has no passcode now/)).toBeOnTheScreen();
@@ -143,14 +143,16 @@ describe('at launch', () => {
     expect(queryGreeting()).toBeOnTheScreen();
   });
 
-  it('leaves the app on Android’s Back, and has no modal on iOS', async () => {
-    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
-    await renderWithLock('cancelled');
+  if (Platform.OS === 'android') {
+    it('leaves the app on Back', async () => {
+      const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+      await renderWithLock('cancelled');
 
-    screen.UNSAFE_queryByType(Modal)?.props.onRequestClose();
+      screen.UNSAFE_getByType(Modal).props.onRequestClose();
 
-    expect(exitApp).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
-  });
+      expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+  }
 });
 
 describe('after the background', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDose, buildNightRecord } from '@/test/builders';
 import { buildDiaries, DESMOPRESSIN } from '@/test/diaries';
-import { press, renderApp } from '@/test/renderApp';
+import { openTab, press, renderApp } from '@/test/renderApp';
 
 const renderCalendar = (options) => renderApp({ url: '/calendar', ...options });
 const getButton = (name) => screen.getByRole('button', { name });
@@ -56,7 +56,7 @@ describe('acceptance check 4: a wet night that is changed to dry', () => {
 
   beforeEach(async () => {
     app = await renderApp({ url: '/stats', diaries: buildDiaries('2027-01-07', 'DWDW') });
-    await press('Calendar', 'tab');
+    await openTab('Calendar');
     await press('Fri 8 to Sat 9 January, wet');
     await press('Dry', 'radio');
     await press('Save');
@@ -73,13 +73,13 @@ describe('acceptance check 4: a wet night that is changed to dry', () => {
   });
 
   it('shows as dry in Calendar', async () => {
-    await press('Calendar', 'tab');
+    await openTab('Calendar');
 
     expect(getButton('Fri 8 to Sat 9 January, dry')).toBeOnTheScreen();
   });
 
   it('counts as dry in Stats', async () => {
-    await press('Stats', 'tab');
+    await openTab('Stats');
 
     expect(screen.getByLabelText('75% dry')).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('a cleared night', () => {
     await press('Tue 5 to Wed 6 January, wet');
     await press('Clear this night');
     await press('Clear night');
-    await press('Calendar', 'tab');
+    await openTab('Calendar');
   });
 
   it('shows as not recorded', () => {
@@ -99,7 +99,7 @@ describe('a cleared night', () => {
   });
 
   it('is out of the stats', async () => {
-    await press('Stats', 'tab');
+    await openTab('Stats');
 
     expect(screen.getByLabelText('Wet: 0')).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('a cleared night', () => {
     await press(/^Tue 5 to/);
     await press('Dry', 'radio');
     await press('Save');
-    await press('Calendar', 'tab');
+    await openTab('Calendar');
 
     expect(getButton('Tue 5 to Wed 6 January, dry')).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ it('recovers from a failed read with "Try again"', async () => {
   const { adapters } = await renderApp();
   const connection = await adapters.sqlite.openDatabase();
   jest.spyOn(connection, 'getFirstAsync').mockRejectedValueOnce(new Error('disk I/O error'));
-  await press('Calendar', 'tab');
+  await openTab('Calendar');
 
   await press('Try again');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { EN_GB, EN_US } from '@/test/builders';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { press, renderApp, returnToApp, waitUntilSettled } from '@/test/renderApp';
+import { openTab, press, renderApp, returnToApp, waitUntilSettled } from '@/test/renderApp';
 
 const DIARY = { profile: { treatmentStart: '2026-11-20' } };
 
@@ -66,7 +66,7 @@ describe('after a night of an earlier month is saved', () => {
   });
 
   it('keeps that month in Calendar', async () => {
-    await press('Calendar', 'tab');
+    await openTab('Calendar');
 
     expect(
       screen.getByRole('button', { name: 'Tue 15 to Wed 16 December, dry' }),
@@ -88,9 +88,9 @@ it('returns to the current month when the active profile changes', async () => {
   await renderCalendar({ diaries: [{ profile: { ...DIARY.profile, nickname: 'Robin' } }, DIARY] });
   await press('Previous month');
 
-  await press('Today', 'tab');
+  await openTab('Today');
   await press(/^Robin/, 'radio');
-  await press('Calendar', 'tab');
+  await openTab('Calendar');
 
   expect(getHeading('January 2027')).toBeOnTheScreen();
 });

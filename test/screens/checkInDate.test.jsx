@@ -73,3 +73,12 @@ it.each(['2026-12-31', '2027-01-12', '2027-01-0x'])('refuses a link to %s', asyn
 
   expect(screen.getByText('That night is outside the diary')).toBeOnTheScreen();
 });
+
+it('confirms the save of an earlier night', async () => {
+  await renderApp({ url: `${url}?nightDate=2027-01-02`, diaries });
+  await press('Dry', 'radio');
+
+  await press('Save');
+
+  expect(screen.getByText('Night saved')).toBeOnTheScreen();
+});

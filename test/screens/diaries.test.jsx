@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildNightRecords } from '@/test/builders';
 import { DESMOPRESSIN, failNextWrite, readNightRecord } from '@/test/diaries';
-import { enterText, press, renderApp } from '@/test/renderApp';
+import { enterText, openTab, press, renderApp } from '@/test/renderApp';
 
 const ROBIN = { profile: { nickname: 'Robin' } };
 const RECORDED_SAM = { nightRecords: buildNightRecords('2027-01-10', 'D') };
@@ -131,7 +131,7 @@ describe('another person’s diary', () => {
     await renderApp({ diaries: [ROBIN, RECORDED_SAM] });
 
     await switchToRobin();
-    await press('Achievements', 'tab');
+    await openTab('Achievements');
 
     expect(screen.getByText('Your first check-in earns your first badge.')).toBeOnTheScreen();
   });

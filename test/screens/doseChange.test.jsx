@@ -1,12 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
-import {
-  buildMedicatedDiaries,
-  chooseMenuAction,
-  pickDate,
-  readMedications,
-} from '@/test/medications';
-import { enterText, press, renderApp, waitUntilSettled } from '@/test/renderApp';
+import { buildMedicatedDiaries, chooseMenuAction, readMedications } from '@/test/medications';
+import { enterText, pickValue, press, renderApp, waitUntilSettled } from '@/test/renderApp';
 
 const url = '/more/medications';
 const diaries = buildMedicatedDiaries('2027-01-01', 'TTTTTTT');
@@ -14,7 +9,7 @@ const diaries = buildMedicatedDiaries('2027-01-01', 'TTTTTTT');
 async function changeDose(fromDate, doseText = '240 mcg') {
   await chooseMenuAction('Change dose');
   await enterText('New dose', doseText);
-  await pickDate('First night of the new dose', fromDate);
+  await pickValue('First night of the new dose', fromDate);
   await press('Save');
 }
 
@@ -77,7 +72,7 @@ it('says that a backdated change alters saved check-ins', async () => {
   await renderApp({ url, diaries });
   await chooseMenuAction('Change dose');
 
-  await pickDate('First night of the new dose', '2027-01-06');
+  await pickValue('First night of the new dose', '2027-01-06');
 
   expect(
     screen.getByText(/already saved from 6 Jan 2027 on will show the new dose/),

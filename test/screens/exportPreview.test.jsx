@@ -2,17 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { buildNightRecord, buildNightRecords } from '@/test/builders';
 import { buildDiaries } from '@/test/diaries';
 import { buildDoseChangeDiary } from '@/test/exportDiaries';
-import { enterText, press, renderApp } from '@/test/renderApp';
+import { openTab, pickValue, press, renderApp } from '@/test/renderApp';
 
 const url = '/more/export';
 const diaries = buildDiaries('2027-01-07', 'DW-D');
 const notedDiaries = [{ nightRecords: [buildNightRecord({ note: 'Sam was camping' })] }];
-
-async function pickDate(title, plainDate) {
-  await press(new RegExp(`^${title}`));
-  await enterText(title, plainDate);
-  await press('Done');
-}
 
 it('shows the nickname, the range and the totals', async () => {
   await renderApp({ url, diaries });
@@ -94,7 +88,7 @@ it('has nothing to share in a range without records', async () => {
   await renderApp({ url, diaries });
   await press('Custom', 'radio');
 
-  await pickDate('Final night', '2027-01-06');
+  await pickValue('Final night', '2027-01-06');
 
   expect(screen.getByText('No records in this range.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
@@ -103,9 +97,9 @@ it('has nothing to share in a range without records', async () => {
 it('moves the final night when the first night passes it', async () => {
   await renderApp({ url, diaries });
   await press('Custom', 'radio');
-  await pickDate('Final night', '2027-01-06');
+  await pickValue('Final night', '2027-01-06');
 
-  await pickDate('First night', '2027-01-08');
+  await pickValue('First night', '2027-01-08');
 
   expect(screen.getByRole('button', { name: 'Final night, 8 January 2027' })).toBeOnTheScreen();
 });
@@ -113,7 +107,7 @@ it('moves the final night when the first night passes it', async () => {
 describe('with a check-in on another tab', () => {
   async function renderAndCheckIn() {
     const { adapters } = await renderApp({ url, diaries: buildDiaries('2027-01-09', 'W') });
-    await press('Today', 'tab');
+    await openTab('Today');
     const querySpy = jest.spyOn(await adapters.sqlite.openDatabase(), 'getAllAsync');
     await press('Dry');
     return querySpy;
@@ -132,7 +126,7 @@ describe('with a check-in on another tab', () => {
   it('shows the new night on return', async () => {
     await renderAndCheckIn();
 
-    await press('More', 'tab');
+    await openTab('More');
 
     expect(screen.getByText('1 dry, 1 wet')).toBeOnTheScreen();
   });

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DESMOPRESSIN, failNextWrite, readNightRecord } from '@/test/diaries';
-import {
-  buildMedicatedDiaries,
-  chooseMenuAction,
-  pickDate,
-  readMedications,
-} from '@/test/medications';
-import { enterText, press, renderApp } from '@/test/renderApp';
+import { buildMedicatedDiaries, chooseMenuAction, readMedications } from '@/test/medications';
+import { enterText, pickValue, press, renderApp } from '@/test/renderApp';
 
 const url = '/more/medications';
 
@@ -55,7 +50,7 @@ it.each([
 it('refuses an end date before the start date', async () => {
   await openAddForm();
   await enterText('Name', 'Oxybutynin');
-  await pickDate('End date', '2027-01-10');
+  await pickValue('End date', '2027-01-10');
 
   await press('Save');
 
@@ -67,10 +62,10 @@ it('refuses an end date before the start date', async () => {
 it('clears the end date error when the start date is corrected', async () => {
   await openAddForm();
   await enterText('Name', 'Oxybutynin');
-  await pickDate('End date', '2027-01-10');
+  await pickValue('End date', '2027-01-10');
   await press('Save');
 
-  await pickDate('Start date', '2027-01-05');
+  await pickValue('Start date', '2027-01-05');
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -94,15 +89,24 @@ it('fills in a suggested name and no dose', async () => {
   expect(screen.getByLabelText('Dose (optional)')).toHaveDisplayValue('');
 });
 
-it('saves free text when suggestions are unavailable', async () => {
-  const app = await openAddForm();
-  app.adapters.medicationSuggestions.suggest.mockRejectedValue(new Error('lookup failed'));
+describe('when suggestions fail', () => {
+  let app;
 
-  await enterText('Name', 'Desmo');
-  expect(screen.getByText('Suggestions unavailable')).toBeOnTheScreen();
-  await press('Save');
+  beforeEach(async () => {
+    app = await openAddForm();
+    app.adapters.medicationSuggestions.suggest.mockRejectedValue(new Error('lookup failed'));
+    await enterText('Name', 'Desmo');
+  });
 
-  expect(await readMedications(app)).toMatchObject([{ name: 'Desmo' }]);
+  it('says that they are unavailable', () => {
+    expect(screen.getByText('Suggestions unavailable')).toBeOnTheScreen();
+  });
+
+  it('saves the free text', async () => {
+    await press('Save');
+
+    expect(await readMedications(app)).toMatchObject([{ name: 'Desmo' }]);
+  });
 });
 
 it('keeps the input after a failed save', async () => {

@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
 import { DESMOPRESSIN, failNextWrite } from '@/test/diaries';
-import {
-  buildMedicatedDiaries,
-  chooseMenuAction,
-  pickDate,
-  readMedications,
-} from '@/test/medications';
-import { press, renderApp, waitUntilSettled } from '@/test/renderApp';
+import { buildMedicatedDiaries, chooseMenuAction, readMedications } from '@/test/medications';
+import { pickValue, press, renderApp, waitUntilSettled } from '@/test/renderApp';
 
 const url = '/more/medications';
 const diaries = buildMedicatedDiaries('2027-01-07', 'TTTN');
@@ -62,7 +57,7 @@ it('recounts adherence after the start date is corrected', async () => {
   await renderApp({ url, diaries });
   await chooseMenuAction('Edit');
 
-  await pickDate('Start date', '2027-01-09');
+  await pickValue('Start date', '2027-01-09');
   await press('Save');
 
   expect(screen.getByText('Taken on 1 of 2 recorded nights')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listProfiles } from '@/db/profiles';
 import { listReminders, renderAppWithPermission } from '@/test/reminders';
-import { enterText, press, renderApp, returnToApp } from '@/test/renderApp';
+import { pickValue, press, renderApp, returnToApp } from '@/test/renderApp';
 
 const WARNING = 'Reminders off — enable in system settings';
 const OFFER_TITLE = 'Would a reminder help?';
@@ -11,9 +11,7 @@ const renderSettings = (permission, options) =>
   renderAppWithPermission(permission, { url: '/more/settings', ...options });
 
 async function setReminderTime(time) {
-  await press(/^Reminder time/);
-  await enterText('Reminder time', time);
-  await press('Done');
+  await pickValue('Reminder time', time);
 }
 
 describe('the offer on Today', () => {
@@ -32,7 +30,7 @@ describe('the offer on Today', () => {
     expect(listReminders(app)).toHaveLength(30);
   });
 
-  it('stays away after "Not now" and a restart', async () => {
+  it('stays hidden after "Not now" and a restart', async () => {
     const { adapters } = await renderApp();
     await press('Not now');
     screen.unmount();
@@ -144,6 +142,7 @@ describe('Settings', () => {
 
   it('offers a retry when the system refuses a reminder', async () => {
     const app = await renderSettings('granted');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     app.adapters.notifications.schedule.mockRejectedValueOnce(new Error('Failed to schedule'));
     await setReminderTime('09:15');
 

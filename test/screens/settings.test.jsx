@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listProfiles } from '@/db/profiles';
 import { buildDiaries, failNextWrite } from '@/test/diaries';
-import { enterText, press, renderApp } from '@/test/renderApp';
+import { enterText, pickValue, press, renderApp } from '@/test/renderApp';
 
 const NICKNAME_LABEL = 'What should we call you?';
 
@@ -12,9 +12,7 @@ async function openProfileForm(options) {
 }
 
 async function saveTreatmentStart(date) {
-  await press(/^Treatment started/);
-  await enterText('Treatment started', date);
-  await press('Done');
+  await pickValue('Treatment started', date);
   await press('Save');
 }
 

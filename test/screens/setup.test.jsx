@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { listProfiles } from '@/db/profiles';
-import { enterText, press, renderApp } from '@/test/renderApp';
+import { enterText, pickValue, press, renderApp } from '@/test/renderApp';
 
 async function submitSetup({ treatmentStart }) {
   await enterText('What should we call you?', ' Sam ');
-  await press(/^Treatment started/);
-  await enterText('Treatment started', treatmentStart);
-  await press('Done');
+  await pickValue('Treatment started', treatmentStart);
   await press('Get started');
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildNightRecord, buildNightRecords, EN_GB, EN_US } from '@/test/builders';
 import { buildDiaries, DESMOPRESSIN } from '@/test/diaries';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { press, renderApp } from '@/test/renderApp';
+import { openTab, press, renderApp } from '@/test/renderApp';
 
 const BAR_NAME = /\d dry, \d wet/;
 
@@ -58,7 +58,7 @@ describe('the weekly chart', () => {
 });
 
 describe('adherence', () => {
-  const buildMedicatedDiaries = (pattern, startDate = '2027-01-01') => [
+  const buildDiariesWithDoses = (pattern, startDate = '2027-01-01') => [
     {
       medications: [{ ...DESMOPRESSIN, startDate }],
       nightRecords: buildNightRecords('2027-01-07', pattern),
@@ -66,28 +66,30 @@ describe('adherence', () => {
   ];
 
   it('acceptance check 7: is 75% after ticking 3 of 4 recorded nights', async () => {
-    await renderStats(buildMedicatedDiaries('DWDD'));
+    await renderStats(buildDiariesWithDoses('DWDD'));
 
     for (const dayName of [/^Thu 7 to/, /^Fri 8 to/, /^Sat 9 to/]) {
-      await press('Calendar', 'tab');
+      await openTab('Calendar');
       await press(dayName);
       await press(/^Desmopressin taken/, 'checkbox');
       await press('Save');
     }
-    await press('Stats', 'tab');
+    await openTab('Stats');
 
     expect(screen.getByText('75% taken')).toBeOnTheScreen();
     expect(screen.getByText('120 mcg · 3 of 4 nights')).toBeOnTheScreen();
   });
 
   it('says how many nights were recorded before the medication was added', async () => {
-    await renderStats(buildMedicatedDiaries('DDD', '2027-01-08'));
+    await renderStats(buildDiariesWithDoses('DDD', '2027-01-08'));
 
-    expect(screen.getByText('Includes 2 nights recorded before it was added.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Includes 2 nights recorded before it was on the checklist.'),
+    ).toBeOnTheScreen();
   });
 
   it('has no percentage without a recorded night on the medication', async () => {
-    await renderStats(buildMedicatedDiaries('DDD', '2027-01-10'));
+    await renderStats(buildDiariesWithDoses('DDD', '2027-01-10'));
 
     expect(screen.getByText('120 mcg · No recorded nights yet')).toBeOnTheScreen();
     expect(screen.queryByText(/% taken/)).toBeNull();

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { EN_GB, EN_US } from '@/test/builders';
 import { buildDiaries } from '@/test/diaries';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { press, renderApp, returnToApp, waitUntilSettled } from '@/test/renderApp';
+import { openTab, press, renderApp, returnToApp, waitUntilSettled } from '@/test/renderApp';
 
 const getDryStreak = (text) => screen.getByRole('button', { name: `Dry streak: ${text}` });
 
@@ -41,7 +41,7 @@ describe('streaks', () => {
     });
 
     it('keeps the dry streak badge', async () => {
-      await press('Achievements', 'tab');
+      await openTab('Achievements');
 
       expect(
         screen.getByRole('button', { name: '7 dry nights in a row, earned 11 Jan 2027' }),

@@ -14,6 +14,7 @@ it.each([
   ['a script without spaces', 'ゆき', '今日はゆきが起きた', '今日は[name]が起きた'],
   ['a Latin name in such a script', 'Sam', '今日はSamが起きた', '今日は[name]が起きた'],
   ['the other apostrophe', "D'Arcy", 'D’Arcy woke', '[name] woke'],
+  ['one word of two', 'Kai B', 'Kai took vitamin B', '[name] took vitamin B'],
   ['other spacing', 'Mary Jane', 'mary  jane woke', '[name] woke'],
   ['regex characters', 'A.J. (*)', 'A.J. (*) and AxJx', '[name] and AxJx'],
   ['an emoji as the name', '🦊', 'Our🦊woke', 'Our[name]woke'],

@@ -4,9 +4,9 @@ import { getReminderRange } from '@/lib/reminders';
 import { useDiaryQuery } from './useDiaryQuery';
 
 /** The recorded nights of every diary, from last night on. */
-export function useRecentNights() {
+export function useReminderRangeNights() {
   const range = getReminderRange(useNow());
-  return useDiaryQuery(['recentNights', range], (connection) =>
+  return useDiaryQuery(['recordedNights', range], (connection) =>
     listRecordedNights(connection, range),
   );
 }

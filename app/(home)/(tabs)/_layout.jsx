@@ -5,7 +5,10 @@ import { TabBar, TABS } from '@/components/root/TabBar';
 export default function TabsLayout() {
   return (
     <ReminderProvider>
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, popToTopOnBlur: true }}
+      >
         {Object.keys(TABS).map((routeName) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
