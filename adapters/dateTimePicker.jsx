@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import colors from '@/constants/colors.json';
-import { formatPlainDate, formatPlainTime, parseLocalDateTime } from '@/lib/plainDates';
+import { formatPlainDate, formatPlainTime, parseLocalDateTime } from '@/lib/dates/plainDates';
 import { localization } from './localization';
 
 /**

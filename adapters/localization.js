@@ -1,7 +1,7 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 export const localization = {
-  /** @returns {import('@/lib/dateFormats').Locale} */
+  /** @returns {import('@/lib/dates/dateFormats').Locale} */
   getLocale() {
     const [{ languageTag, regionCode }] = getLocales();
     const [{ firstWeekday, uses24hourClock }] = getCalendars();

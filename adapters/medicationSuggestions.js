@@ -1,4 +1,4 @@
-import { searchMedicines } from '@/lib/medicines';
+import { searchMedicines } from '@/lib/medications/medicines';
 
 export const medicationSuggestions = {
   /** @returns {Promise<{ name: string, genericName: string }[]>} */

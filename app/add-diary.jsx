@@ -1,5 +1,5 @@
+import { ProfileSheet } from '@/components/profile/ProfileSheet';
 import { useProfileForm } from '@/components/profile/useProfileForm';
-import { ProfileSheet } from '@/components/settings/ProfileSheet';
 import { useCreateProfile } from '@/hooks/useProfileMutations';
 
 export default function AddDiaryScreen() {

@@ -1,5 +1,5 @@
+import { ProfileSheet } from '@/components/profile/ProfileSheet';
 import { useProfileForm } from '@/components/profile/useProfileForm';
-import { ProfileSheet } from '@/components/settings/ProfileSheet';
 import { LoadingSheet } from '@/components/ui/LoadingSheet';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useNightOutcomes } from '@/hooks/useNightOutcomes';

@@ -1,8 +1,8 @@
-import { TransferMessage } from '@/components/account/TransferMessage';
 import { FileErrorStep } from '@/components/backup-file/FileErrorStep';
 import { RestoreFlow } from '@/components/backup-file/RestoreFlow';
 import { RestoreSheet } from '@/components/backup-file/RestoreSheet';
 import { SourceStep } from '@/components/backup-file/SourceStep';
+import { TransferMessage } from '@/components/ui/TransferMessage';
 import { useOpenBackupFile } from '@/hooks/useBackupFile';
 
 export default function RestoreScreen() {

@@ -1,5 +1,5 @@
 import { createContext, use, useState } from 'react';
-import { createDateFormats } from '@/lib/dateFormats';
+import { createDateFormats } from '@/lib/dates/dateFormats';
 import { useAdapters } from './AdaptersContext';
 
 const LocaleContext = createContext(null);
@@ -14,7 +14,7 @@ export function LocaleProvider({ children }) {
   return <LocaleContext value={value}>{children}</LocaleContext>;
 }
 
-/** @returns {import('@/lib/dateFormats').Locale} */
+/** @returns {import('@/lib/dates/dateFormats').Locale} */
 export function useLocale() {
   return use(LocaleContext).locale;
 }

@@ -1,5 +1,5 @@
 /** A check-in spans a night, its doses, its draft and its badges; call these inside one `write`. */
-import { getDoseId, getNightRecordId } from '@/lib/recordIds';
+import { getDoseId, getNightRecordId } from '@/lib/records/recordIds';
 import { unlockAchievements } from './achievements';
 import { deleteRecords, saveRecords } from './localEdits';
 import { listDoses } from './medicationDoses';
@@ -25,7 +25,7 @@ export async function getCheckInSource(connection, profileId, nightDate) {
 /**
  * Creates or updates the record of a night and resolves to the definitions of the new badges.
  *
- * @param {{ profileId: string, nightDate: string, doses: import('@/lib/doses').DoseEntry[] }} checkIn
+ * @param {{ profileId: string, nightDate: string, doses: import('@/lib/medications/doses').DoseEntry[] }} checkIn
  *   With the fields of `nightAnswerFields`.
  */
 export async function saveCheckIn(connection, { doses, ...fields }, now) {

@@ -1,5 +1,5 @@
 /** Hands saved doses to another entry of the same medicine, so that no night lists it twice. */
-import { getDoseId } from '@/lib/recordIds';
+import { getDoseId } from '@/lib/records/recordIds';
 import { deleteRecords, saveRecords } from './localEdits';
 import { getRecordsById, selectRecords } from './recordTables';
 

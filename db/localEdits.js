@@ -1,6 +1,6 @@
 /** Saves and deletions made on this phone: validated, timestamped and marked for upload. */
 import { v4 as createRandomUuid } from 'uuid';
-import { toTombstone } from '@/lib/tombstones';
+import { toTombstone } from '@/lib/records/tombstones';
 import { RECORD_SCHEMAS } from '@/schemas/records';
 import { getRecordsById, putRecords } from './recordTables';
 import { getSetting } from './settings';

@@ -1,4 +1,4 @@
-import { findDuplicateMedications, joinPeriods } from '@/lib/medicationPeriods';
+import { findDuplicateMedications, joinPeriods } from '@/lib/medications/medicationPeriods';
 import { listMedicationDoses, transferDoses } from './doseTransfers';
 import { deleteRecords, saveRecords } from './localEdits';
 import { listMedications } from './medications';

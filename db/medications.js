@@ -1,5 +1,5 @@
-import { isMedicationActive } from '@/lib/doses';
-import { shiftPlainDate } from '@/lib/plainDates';
+import { shiftPlainDate } from '@/lib/dates/plainDates';
+import { isMedicationActive } from '@/lib/medications/doses';
 import { adoptOrphanedDoses, listMedicationDoses, transferDoses } from './doseTransfers';
 import { createRecordId, deleteRecords, saveRecords } from './localEdits';
 import { replaceDraftMedicationId } from './nightDrafts';

@@ -1,4 +1,4 @@
-import { reassignRecords } from '@/lib/reassignRecords';
+import { reassignRecords } from '@/lib/records/reassignRecords';
 import { moveNightDrafts } from './nightDrafts';
 import { DIARY_CONDITIONS, extendTreatmentStart, setActiveProfile } from './profiles';
 import { mergeUnsyncedRecords } from './recordMerges';

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { extractText } from 'unpdf';
-import { createDateFormats } from '@/lib/dateFormats';
+import { createDateFormats } from '@/lib/dates/dateFormats';
 import { buildPdfFile } from '@/lib/report/exportFiles';
 import { EN_GB, EN_US } from '@/test/builders';
 import { buildDoseChangeDiary, buildExportDiary } from '@/test/exportDiaries';

@@ -1,7 +1,7 @@
 import { useAdapters } from '@/context/AdaptersContext';
 import { useDatabase } from '@/context/DatabaseContext';
-import { listBackupRecords } from '@/db/backupRecords';
-import { matchDiaries, restoreDiaries } from '@/db/backupRestore';
+import { listBackupRecords } from '@/db/backupFileRecords';
+import { matchDiaries, restoreDiaries } from '@/db/backupFileRestore';
 import { groupByDiary } from '@/lib/backupFile/diaries';
 import { readBackupFile } from '@/lib/backupFile/parsing';
 import { buildBackupFile } from '@/lib/backupFile/serialization';

@@ -9,7 +9,7 @@ import { useDiaryQuery } from './useDiaryQuery';
  * Reads `{ range, nightRecords, medications }` for a tab. While a new range loads, the data of the
  * previous one stays, so render by `data.range`, and key the caller by the profile's id.
  *
- * @param {import('@/lib/plainDates').DateRange} range
+ * @param {import('@/lib/dates/plainDates').DateRange} range
  */
 export function useDiaryRange(range) {
   const { id } = useActiveProfile();

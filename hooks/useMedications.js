@@ -7,8 +7,8 @@ import {
   getMedicationSource,
   updateMedication,
 } from '@/db/medications';
+import { getTrailingRange } from '@/lib/dates/nightRanges';
 import { getTonightDate } from '@/lib/nightDates';
-import { getTrailingRange } from '@/lib/nightRanges';
 import { useDiaryMutation } from './useDiaryMutation';
 import { useDiaryQuery } from './useDiaryQuery';
 import { useDiaryRange } from './useDiaryRange';

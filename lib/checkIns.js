@@ -1,4 +1,4 @@
-import { buildDoseChecklist } from './doses';
+import { buildDoseChecklist } from './medications/doses';
 
 /**
  * The state of a check-in before it is saved: the answer fields of a NightRecord, with `outcome`

@@ -1,5 +1,5 @@
+import { listPlainDates, parseLocalDateTime, shiftPlainDate } from './dates/plainDates';
 import { getLastNightDate } from './nightDates';
-import { listPlainDates, parseLocalDateTime, shiftPlainDate } from './plainDates';
 
 /**
  * @typedef {{ profileId: string, nightDate: string }} RecordedNight

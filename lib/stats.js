@@ -1,7 +1,7 @@
 /** Every function takes `nightRecords` sorted by `nightDate`, without deleted records. */
-import { sliceNightRecords } from './nightRanges';
-import { countNights } from './plainDates';
-import { computePercent, computeWeeklyRate } from './rates';
+import { sliceNightRecords } from './dates/nightRanges';
+import { countNights } from './dates/plainDates';
+import { computePercent, computeWeeklyRate } from './figures/rates';
 import { getLongestDryStreak } from './streaks';
 
 // Far above the error of one division, far below the smallest step between two real reductions.
@@ -33,7 +33,7 @@ function computeWetEpisodesPerWeek(nightRecords) {
  * `wetEpisodesPerWeek` also for records that hold only `nightDate` and `outcome`. The rates are
  * unrounded: display them with `formatWeeklyRate`.
  *
- * @param {import('./plainDates').DateRange} range
+ * @param {import('./dates/plainDates').DateRange} range
  */
 export function computeStats(nightRecords, range) {
   const rangeRecords = sliceNightRecords(nightRecords, range);

@@ -2,8 +2,8 @@
  * Every function takes `nightRecords` sorted by `nightDate`, without deleted records, and reads
  * only `nightDate` and `outcome`.
  */
+import { shiftPlainDate, toDayNumber } from './dates/plainDates';
 import { getLastNightDate } from './nightDates';
-import { shiftPlainDate, toDayNumber } from './plainDates';
 
 const isDry = (nightRecord) => nightRecord.outcome === 'dry';
 const isRecorded = () => true;

@@ -1,6 +1,6 @@
 /** `formatDay` turns a plain date into the text of an error message. */
 import * as z from 'zod';
-import { findOverlappingMedication } from '@/lib/medicationPeriods';
+import { findOverlappingMedication } from '@/lib/medications/medicationPeriods';
 import { plainDateSchema } from './fields';
 import { medicationSchema } from './medication';
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { fromDayNumber, shiftPlainDate } from '@/lib/plainDates';
+import { fromDayNumber, shiftPlainDate } from '@/lib/dates/plainDates';
 import { buildNightRecords } from './builders';
 
 /** Records with gaps, and a range that may start or end outside them or hold no night. */

@@ -1,5 +1,5 @@
-import { listBackupRecords } from '@/db/backupRecords';
-import { matchDiaries, restoreDiaries } from '@/db/backupRestore';
+import { listBackupRecords } from '@/db/backupFileRecords';
+import { matchDiaries, restoreDiaries } from '@/db/backupFileRestore';
 import { seedDiary } from '@/dev/samples/seedDiary';
 import { groupByDiary } from '@/lib/backupFile/diaries';
 import { parseBackupText } from '@/lib/backupFile/parsing';

@@ -1,4 +1,4 @@
-import { shiftPlainDate } from '@/lib/plainDates';
+import { shiftPlainDate } from '@/lib/dates/plainDates';
 
 export const EN_GB = {
   languageTag: 'en-GB',

@@ -1,4 +1,4 @@
-import { shiftPlainDate } from '@/lib/plainDates';
+import { shiftPlainDate } from '@/lib/dates/plainDates';
 import { buildDose, buildNightRecords, buildProfileFields } from './builders';
 import { DESMOPRESSIN } from './diaries';
 

@@ -1,5 +1,5 @@
 import { listMedications } from '@/db/medications';
-import { shiftPlainDate } from '@/lib/plainDates';
+import { shiftPlainDate } from '@/lib/dates/plainDates';
 import { buildDose, buildNightRecord } from './builders';
 import { DESMOPRESSIN } from './diaries';
 import { press } from './renderApp';

@@ -1,9 +1,9 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Eraser from 'lucide-react-native/icons/eraser';
+import { ChoiceQuestion } from '@/components/ui/ChoiceQuestion';
 import { Notice } from '@/components/ui/Notice';
 import { formatCount } from '@/lib/text';
-import { ChoiceQuestion } from './ChoiceQuestion';
 
 /** @param {{ onAnswer: (shouldKeepDiaries: boolean) => void }} props */
 export function AccountSwitchQuestion({ accountSwitch, email, onAnswer }) {

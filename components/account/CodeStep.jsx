@@ -7,11 +7,11 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { useRequestCode, useVerifyCode } from '@/hooks/useAccountMutations';
 import { codeFormSchema } from '@/schemas/accountForms';
 import { AccountSheet } from './AccountSheet';
 import { CODE_LIFETIME_MINUTES, describeRequestError, describeVerifyError } from './signInMessages';
-import { StepHeading } from './StepHeading';
 
 /** @param {{ sentCode: { email: string, sentTime: number } }} props */
 export function CodeStep({ sentCode: { email, sentTime }, onCodeSent, onVerified, onChangeEmail }) {

@@ -11,11 +11,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { useRequestCode } from '@/hooks/useAccountMutations';
 import { emailFormSchema } from '@/schemas/accountForms';
 import { AccountSheet } from './AccountSheet';
 import { describeRequestError } from './signInMessages';
-import { StepHeading } from './StepHeading';
 
 export function EmailStep({ initialEmail, onCodeSent }) {
   const codeRequest = useRequestCode(onCodeSent);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { TransferMessage } from '@/components/ui/TransferMessage';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useSignOut } from '@/hooks/useAccountMutations';
 import { useNightCount } from '@/hooks/useBackupStatus';
@@ -12,7 +13,6 @@ import { useSyncQuery } from '@/hooks/useSync';
 import { formatCount } from '@/lib/text';
 import { AccountSheet } from './AccountSheet';
 import { SignOutErrorNotice } from './SignOutErrorNotice';
-import { TransferMessage } from './TransferMessage';
 
 /** @param {{ status: import('@/db/account').BackupStatus, isRestore: boolean }} props */
 export function FirstSyncStep({ status: { account, lastBackupAt }, isRestore }) {

@@ -1,15 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { SamePersonQuestion } from '@/components/diaries/SamePersonQuestion';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { TransferMessage } from '@/components/ui/TransferMessage';
 import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useLinkAccount, useRevokeToken } from '@/hooks/useAccountMutations';
-import { findUnansweredQuestion } from '@/lib/profileMatching';
+import { findUnansweredQuestion } from '@/lib/records/profileMatching';
 import { AccountSheet } from './AccountSheet';
 import { AccountSwitchQuestion } from './AccountSwitchQuestion';
-import { SamePersonQuestion } from './SamePersonQuestion';
-import { TransferMessage } from './TransferMessage';
 
 /** Asks each open question, then signs in. Until then nothing on the phone has changed. */
 export function LinkStep({ credentials, questions }) {

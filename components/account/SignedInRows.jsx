@@ -14,7 +14,7 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { useSignOut } from '@/hooks/useAccountMutations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncQuery } from '@/hooks/useSync';
-import { formatPlainDate, formatPlainTime } from '@/lib/plainDates';
+import { formatPlainDate, formatPlainTime } from '@/lib/dates/plainDates';
 import { formatCount } from '@/lib/text';
 import { SignOutErrorNotice } from './SignOutErrorNotice';
 

@@ -1,7 +1,7 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { FREE_SPACE_ADVICE } from '@/constants/messages';
 import { useDateFormats } from '@/context/LocaleContext';
 import { DiarySummaryCard } from './DiarySummaryCard';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { SamePersonQuestion } from '@/components/account/SamePersonQuestion';
-import { TransferMessage } from '@/components/account/TransferMessage';
+import { SamePersonQuestion } from '@/components/diaries/SamePersonQuestion';
 import { Button } from '@/components/ui/Button';
+import { TransferMessage } from '@/components/ui/TransferMessage';
 import { useRestoreDiaries } from '@/hooks/useBackupFile';
-import { findUnansweredQuestion } from '@/lib/profileMatching';
+import { findUnansweredQuestion } from '@/lib/records/profileMatching';
 import { PreviewStep } from './PreviewStep';
 import { RestoredStep } from './RestoredStep';
 import { RestoreSheet } from './RestoreSheet';

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { StepHeading } from '@/components/account/StepHeading';
 import { Button } from '@/components/ui/Button';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { DiarySummaryCard } from './DiarySummaryCard';
 import { RestoreSheet } from './RestoreSheet';
 

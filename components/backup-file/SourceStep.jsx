@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Mail from 'lucide-react-native/icons/mail';
-import { StepHeading } from '@/components/account/StepHeading';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { RestoreSheet } from './RestoreSheet';
 

@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Icon } from '@/components/ui/Icon';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useThemeColors } from '@/hooks/useThemeColors';

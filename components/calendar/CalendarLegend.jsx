@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { LEGEND_LABELS } from '@/components/charts/legendLabels';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Icon } from '@/components/ui/Icon';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
+import { LEGEND_LABELS } from '@/constants/nightLabels';
 
 function LegendItem({ label, children }) {
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats, useLocale } from '@/context/LocaleContext';
-import { getWeekRange, listPlainDates } from '@/lib/plainDates';
+import { getWeekRange, listPlainDates } from '@/lib/dates/plainDates';
 
 export function MonthHeader({ firstDate, navigation }) {
   const { formatDate } = useDateFormats();

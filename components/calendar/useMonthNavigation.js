@@ -3,9 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
-import { getMonth, getMonthRange, shiftMonth } from '@/lib/months';
+import { getMonth, getMonthRange, shiftMonth } from '@/lib/dates/months';
+import { getEarlierDate, getLaterDate } from '@/lib/dates/plainDates';
 import { getTonightDate } from '@/lib/nightDates';
-import { getEarlierDate, getLaterDate } from '@/lib/plainDates';
 
 /** The selected month, between the treatment's first month and the current one. */
 export function useMonthNavigation() {

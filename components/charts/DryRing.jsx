@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { getRingGeometry } from '@/lib/chartGeometry';
+import { getRingGeometry } from '@/lib/figures/chartGeometry';
 
 const BASE_SIZE = 116;
 const STROKE_WIDTH = 13;

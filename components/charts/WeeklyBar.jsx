@@ -4,14 +4,14 @@ import Svg, { Rect } from 'react-native-svg';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { listBarLayers } from '@/lib/chartGeometry';
+import { listBarLayers } from '@/lib/figures/chartGeometry';
 
 export const PLOT_HEIGHT = 126;
 const CORNER_RADIUS = 6;
 
 /**
  * @param {object} props
- * @param {import('@/lib/weeklyBars').WeeklyBar} props.bar
+ * @param {import('@/lib/figures/weeklyBars').WeeklyBar} props.bar
  * @param {import('react-native-reanimated').SharedValue<number>} props.growth From 0 to 1.
  */
 export function WeeklyBar({ bar, label, width, growth, isSelected, onPress }) {

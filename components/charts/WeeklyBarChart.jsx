@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useAnimatedValue } from '@/components/ui/useAnimatedValue';
-import { getAxisLabelOffset, getBarLayout, hasAxisLabel } from '@/lib/chartGeometry';
-import { DAYS_PER_WEEK } from '@/lib/plainDates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
+import { getAxisLabelOffset, getBarLayout, hasAxisLabel } from '@/lib/figures/chartGeometry';
 import { PLOT_HEIGHT, WeeklyBar } from './WeeklyBar';
 
 // The 14 weeks that 90 days can touch fit a 390 pt screen.
@@ -26,7 +26,7 @@ function AxisText({ children }) {
  * without rendering the earlier ones.
  *
  * @param {object} props
- * @param {import('@/lib/weeklyBars').WeeklyBar[]} props.bars Oldest first.
+ * @param {import('@/lib/figures/weeklyBars').WeeklyBar[]} props.bars Oldest first.
  * @param {(bar: object) => string} props.describeBar The text alternative of a bar.
  * @param {{ width: number, format: (plainDate: string) => string }} props.axisLabel
  */

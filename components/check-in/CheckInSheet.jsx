@@ -10,8 +10,8 @@ import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useCheckInSource } from '@/hooks/useCheckIn';
 import { useNightOutcomes } from '@/hooks/useNightOutcomes';
+import { getLaterDate } from '@/lib/dates/plainDates';
 import { getDefaultNightDate, getTonightDate } from '@/lib/nightDates';
-import { getLaterDate } from '@/lib/plainDates';
 import { plainDateSchema } from '@/schemas/fields';
 import { CheckInForm } from './CheckInForm';
 

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDateFormats } from '@/context/LocaleContext';
 import { listDoseEntries } from '@/lib/checkIns';
-import { findMedicine } from '@/lib/medicines';
+import { findMedicine } from '@/lib/medications/medicines';
 import { joinCaption } from '@/lib/text';
 import { FluidsField } from './FluidsField';
 

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { countNights } from '@/lib/dates/plainDates';
 import { getTonightDate } from '@/lib/nightDates';
-import { countNights } from '@/lib/plainDates';
 
 const MAX_NIGHTS_WITHOUT_YEAR = 180;
 

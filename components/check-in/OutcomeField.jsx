@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { FieldError } from '@/components/form/FieldError';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Icon } from '@/components/ui/Icon';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
 import { OUTCOME_LABELS } from '@/constants/nightLabels';
 

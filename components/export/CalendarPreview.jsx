@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useThemeColors } from '@/hooks/useThemeColors';

@@ -5,8 +5,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { getEarlierDate, getLaterDate } from '@/lib/dates/plainDates';
 import { getLastNightDate, getTonightDate } from '@/lib/nightDates';
-import { getEarlierDate, getLaterDate } from '@/lib/plainDates';
 
 const PRESET_OPTIONS = [
   { value: 30, label: '30 days' },

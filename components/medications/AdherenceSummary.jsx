@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { ADHERENCE_NIGHT_COUNT } from '@/hooks/useMedications';
-import { describeUnansweredNights } from '@/lib/adherence';
+import { describeUnansweredNights } from '@/lib/medications/adherence';
 import { formatCount } from '@/lib/text';
 
 /**
  * @param {object} props
- * @param {import('@/lib/adherence').Adherence} [props.adherence]
+ * @param {import('@/lib/medications/adherence').Adherence} [props.adherence]
  * @param {boolean} props.isTruncated Whether the medication started before the counted nights.
  */
 export function AdherenceSummary({ adherence, status, isTruncated }) {

@@ -6,11 +6,11 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useChangeDose } from '@/hooks/useMedications';
-import { clampDate } from '@/lib/medicationPeriods';
+import { clampDate } from '@/lib/medications/medicationPeriods';
 import { getUpcomingNightDate } from '@/lib/nightDates';
 import { createDoseChangeFormSchema } from '@/schemas/medicationForms';
 import { DoseField } from './DoseField';
-import { FormSheet } from './FormSheet';
+import { MedicationFormSheet } from './MedicationFormSheet';
 import { MedicationRow } from './MedicationRow';
 import { NightField } from './NightField';
 
@@ -27,7 +27,7 @@ export function DoseChangeForm({ source: { medication, lastDoseDate } }) {
   const fromDate = useWatch({ control: form.control, name: 'fromDate' });
 
   return (
-    <FormSheet
+    <MedicationFormSheet
       title="Change dose"
       form={form}
       mutation={doseChange}
@@ -51,6 +51,6 @@ export function DoseChangeForm({ source: { medication, lastDoseDate } }) {
           message={`The check-ins already saved from ${formatDate(fromDate)} on will show the new dose.`}
         />
       )}
-    </FormSheet>
+    </MedicationFormSheet>
   );
 }

@@ -17,11 +17,11 @@ import { TIME_OF_DAY_LABELS } from '@/constants/nightLabels';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useCreateMedication, useUpdateMedication } from '@/hooks/useMedications';
+import { getLaterDate } from '@/lib/dates/plainDates';
 import { getUpcomingNightDate } from '@/lib/nightDates';
-import { getLaterDate } from '@/lib/plainDates';
 import { createMedicationFormSchema } from '@/schemas/medicationForms';
 import { DoseField } from './DoseField';
-import { FormSheet } from './FormSheet';
+import { MedicationFormSheet } from './MedicationFormSheet';
 import { NameField } from './NameField';
 
 /** The dose form replaces this one, whose dates a dose change would make stale. */
@@ -72,7 +72,7 @@ export function MedicationForm({ source, template = source.medication }) {
   }, [isSubmitted, trigger, name, timeOfDay, startDate, endDate]);
 
   return (
-    <FormSheet
+    <MedicationFormSheet
       title={medication ? 'Edit medication' : 'Add medication'}
       form={form}
       mutation={medication ? update : creation}
@@ -111,6 +111,6 @@ export function MedicationForm({ source, template = source.medication }) {
           suggestedValue={getLaterDate(startDate, upcomingNightDate)}
         />
       </RowGroup>
-    </FormSheet>
+    </MedicationFormSheet>
   );
 }

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/context/ClockContext';
 import { ADHERENCE_NIGHT_COUNT } from '@/hooks/useMedications';
-import { listAdherence } from '@/lib/adherence';
-import { getMedicationStatus } from '@/lib/medicationPeriods';
+import { getTrailingRange } from '@/lib/dates/nightRanges';
+import { listAdherence } from '@/lib/medications/adherence';
+import { getMedicationStatus } from '@/lib/medications/medicationPeriods';
 import { getRangeEndDate, getTonightDate } from '@/lib/nightDates';
-import { getTrailingRange } from '@/lib/nightRanges';
 import { AdherenceSummary } from './AdherenceSummary';
 import { MedicationCard } from './MedicationCard';
 

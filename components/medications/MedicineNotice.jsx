@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { findMedicine } from '@/lib/medicines';
+import { findMedicine } from '@/lib/medications/medicines';
 
 /** The safety notice of the medicine that `name` refers to, if it has one. */
 export function MedicineNotice({ name }) {

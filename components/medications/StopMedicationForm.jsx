@@ -5,11 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useUpdateMedication } from '@/hooks/useMedications';
-import { clampDate } from '@/lib/medicationPeriods';
+import { getLaterDate } from '@/lib/dates/plainDates';
+import { clampDate } from '@/lib/medications/medicationPeriods';
 import { getLastNightDate } from '@/lib/nightDates';
-import { getLaterDate } from '@/lib/plainDates';
 import { createStopFormSchema } from '@/schemas/medicationForms';
-import { FormSheet } from './FormSheet';
+import { MedicationFormSheet } from './MedicationFormSheet';
 import { MedicationRow } from './MedicationRow';
 import { MedicineNotice } from './MedicineNotice';
 import { NightField } from './NightField';
@@ -27,7 +27,7 @@ export function StopMedicationForm({ source: { medication, lastDoseDate } }) {
   });
 
   return (
-    <FormSheet
+    <MedicationFormSheet
       title="Stop medication"
       form={form}
       mutation={update}
@@ -42,6 +42,6 @@ export function StopMedicationForm({ source: { medication, lastDoseDate } }) {
         After this night it moves to Stopped, and new check-ins no longer ask about it. Past
         check-ins stay as they are.
       </Text>
-    </FormSheet>
+    </MedicationFormSheet>
   );
 }

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { describeUnansweredNights } from '@/lib/adherence';
+import { describeUnansweredNights } from '@/lib/medications/adherence';
 import { formatCount, joinCaption } from '@/lib/text';
 
 function AdherenceRow({ medication, percent, takenCount, nightCount, unansweredCount }) {

@@ -3,7 +3,7 @@ import { Figure } from '@/components/charts/Figure';
 import { Card } from '@/components/ui/Card';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
-import { formatWeeklyRate } from '@/lib/rates';
+import { formatWeeklyRate } from '@/lib/figures/rates';
 import { getCurrentDryStreak, getStaleStreakEndDate } from '@/lib/streaks';
 
 const MIN_TILE_WIDTH = 84;

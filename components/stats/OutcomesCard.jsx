@@ -1,10 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { DryRing } from '@/components/charts/DryRing';
-import { LEGEND_LABELS } from '@/components/charts/legendLabels';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Card } from '@/components/ui/Card';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
+import { LEGEND_LABELS } from '@/constants/nightLabels';
 import { useDateFormats } from '@/context/LocaleContext';
 
 const MIN_LEGEND_WIDTH = 160;

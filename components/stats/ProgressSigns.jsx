@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { PATCH_SIZE_LABELS } from '@/constants/nightLabels';
 import { formatCount, joinCaption } from '@/lib/text';
 
-/** @param {import('@/lib/progressSigns').ProgressSigns} signs */
+/** @param {import('@/lib/figures/progressSigns').ProgressSigns} signs */
 function listRows({ wokeToToilet, wokeToAlarm, wetPatchSize }) {
   return [
     wokeToToilet.yesCount > 0 && {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useLocale } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
-import { MIN_STATS_RECORD_COUNT, summarizeStats } from '@/lib/statsSummary';
+import { MIN_STATS_RECORD_COUNT, summarizeStats } from '@/lib/figures/statsSummary';
 import { AdherenceSection } from './AdherenceSection';
 import { FigureTiles } from './FigureTiles';
 import { OutcomesCard } from './OutcomesCard';

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useNow } from '@/context/ClockContext';
-import { listMissingDates } from '@/lib/missingNights';
+import { listMissingDates } from '@/lib/figures/missingNights';
+import { MIN_STATS_RECORD_COUNT } from '@/lib/figures/statsSummary';
 import { getLastNightDate } from '@/lib/nightDates';
-import { MIN_STATS_RECORD_COUNT } from '@/lib/statsSummary';
 
 const FIRST_STEP_HEIGHT = 44;
 const STEP_HEIGHT_INCREMENT = 22;

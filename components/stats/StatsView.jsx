@@ -9,8 +9,8 @@ import { useNow } from '@/context/ClockContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useDiaryRange } from '@/hooks/useDiaryRange';
 import { useNightOutcomes } from '@/hooks/useNightOutcomes';
+import { getStatsRange } from '@/lib/figures/statsSummary';
 import { getRangeEndDate } from '@/lib/nightDates';
-import { getStatsRange } from '@/lib/statsSummary';
 import { RangeStats } from './RangeStats';
 
 const DEFAULT_NIGHT_COUNT = 30;

@@ -2,17 +2,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { openCheckIn } from '@/components/check-in/openCheckIn';
-import { NIGHT_STATE_STYLES } from '@/components/night/nightStateStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { NIGHT_STATE_STYLES } from '@/components/ui/nightStateStyles';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { ENCOURAGEMENTS } from '@/constants/encouragements';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { toDayNumber } from '@/lib/dates/plainDates';
 import { isNightInProgress } from '@/lib/nightDates';
-import { toDayNumber } from '@/lib/plainDates';
 import { formatCount, joinCaption } from '@/lib/text';
 
 function describeDetails({ wetEpisodes, wokeToToilet, doses }) {

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/ClockContext';
 import { useDateFormats } from '@/context/LocaleContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { formatPlainDate } from '@/lib/dates/plainDates';
 import { MORNING_START_HOUR } from '@/lib/nightDates';
-import { formatPlainDate } from '@/lib/plainDates';
 
 function getGreeting(now) {
   const hour = now.getHours();

@@ -1,4 +1,4 @@
-import { getDoseId, getNightRecordId } from '@/lib/recordIds';
+import { getDoseId, getNightRecordId } from '@/lib/records/recordIds';
 import {
   buildDose,
   buildMedicationFields,

@@ -1,4 +1,4 @@
-import { getNightRecordId } from '@/lib/recordIds';
+import { getNightRecordId } from '@/lib/records/recordIds';
 import { buildNightRecord, buildProfileFields } from '@/test/builders';
 import { createTestDatabase } from '@/test/testDatabase';
 import { listAchievements } from '../achievements';

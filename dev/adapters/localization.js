@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@/lib/plainDates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
 
 const ISO_MONDAY = 1;
 

@@ -1,5 +1,5 @@
-import { buildDoseChecklist } from '@/lib/doses';
-import { listPlainDates, shiftPlainDate } from '@/lib/plainDates';
+import { listPlainDates, shiftPlainDate } from '@/lib/dates/plainDates';
+import { buildDoseChecklist } from '@/lib/medications/doses';
 import { v5 as createNameBasedUuid } from 'uuid';
 
 const NOTES = [

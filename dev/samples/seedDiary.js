@@ -1,7 +1,7 @@
 import { unlockAchievements } from '@/db/achievements';
 import { saveRecords } from '@/db/localEdits';
 import { createProfile } from '@/db/profiles';
-import { getDoseId, getNightRecordId } from '@/lib/recordIds';
+import { getDoseId, getNightRecordId } from '@/lib/records/recordIds';
 
 /**
  * Stores a whole diary in one transaction, makes it the active one and resolves to its profile id.

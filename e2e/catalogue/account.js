@@ -1,5 +1,5 @@
+import { requestCode, signIn, verifyEmail } from '@/e2e/support/sync';
 import { openMoreScreen, pressButton } from '../support/app';
-import { requestCode, signIn, verifyEmail } from '../support/backup';
 
 async function openSignedInSettings(page, server) {
   await signIn(page, server);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { test as testWithServer } from '@/e2e/support/sync';
 import { getVisibleText, openApp } from '../support/app';
-import { test as testWithServer } from '../support/backup';
 import { ACCOUNT_STATES } from './account';
 import { CHECK_IN_STATES } from './checkIn';
 import { EXPORT_STATES } from './export';

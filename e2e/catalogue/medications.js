@@ -73,6 +73,16 @@ export const MEDICATION_STATES = [
     expectedText: 'First night of the new dose',
   },
   {
+    name: 'medication-change-dose-backdated',
+    url: '/more/medications?sample=child',
+    async runSteps(page) {
+      await pressButton(page, /^Options for/);
+      await pressButton(page, /^Change dose,/);
+      await pickValue(page, 'First night of the new dose', '2027-01-06');
+    },
+    expectedText: 'will show the new dose',
+  },
+  {
     name: 'medication-stop',
     url: '/more/medications?sample=child',
     async runSteps(page) {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { historyAndRangeArbitrary } from '@/test/arbitraries';
 import { buildNightRecord, buildNightRecords } from '@/test/builders';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
-import { listPlainDates } from '../plainDates';
+import { listPlainDates } from '../dates/plainDates';
 import { computeReductionPercent, computeStats } from '../stats';
 
 const THIRTY_NIGHTS = { from: '2026-12-12', to: '2027-01-10' };

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { buildNightRecords } from '@/test/builders';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
-import { fromDayNumber } from '../plainDates';
+import { fromDayNumber } from '../dates/plainDates';
 import {
   getCurrentCheckInStreak,
   getCurrentDryStreak,

@@ -1,6 +1,6 @@
-import { getEarlierDate, getLaterDate } from '@/lib/plainDates';
+import { getEarlierDate, getLaterDate } from '@/lib/dates/plainDates';
 
-/** @typedef {{ profile: object, records: import('@/lib/reassignRecords').DiaryRecords }} BackupDiary */
+/** @typedef {{ profile: object, records: import('@/lib/records/reassignRecords').DiaryRecords }} BackupDiary */
 
 /**
  * @param {import('@/schemas/backupFile').BackupRecords} records With every parent present.

@@ -1,4 +1,4 @@
-import { getDoseId, getNightRecordId } from '@/lib/recordIds';
+import { getDoseId, getNightRecordId } from '@/lib/records/recordIds';
 import { BackupFileError } from './BackupFileError';
 
 const PROFILE_REFERENCE = { parentType: 'profile', parentField: 'profileId' };

@@ -1,4 +1,4 @@
-import { formatPlainDate } from '@/lib/plainDates';
+import { formatPlainDate } from '@/lib/dates/plainDates';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/schemas/backupFile';
 
 const escapeCodeUnit = (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
-import { intersectRanges } from '@/lib/nightRanges';
-import { formatPlainDate, getLaterDate, shiftPlainDate } from '@/lib/plainDates';
-import { getStatsRange } from '@/lib/statsSummary';
+import { intersectRanges } from '@/lib/dates/nightRanges';
+import { formatPlainDate, getLaterDate, shiftPlainDate } from '@/lib/dates/plainDates';
+import { getStatsRange } from '@/lib/figures/statsSummary';
 
 export const MAX_EXPORT_YEARS = 2;
 
@@ -11,7 +11,7 @@ export const MAX_EXPORT_YEARS = 2;
  *
  * @param {object} selection
  * @param {number | 'all' | 'custom'} selection.preset A number counts nights back from `endDate`.
- * @param {import('@/lib/plainDates').DateRange} [selection.customRange]
+ * @param {import('@/lib/dates/plainDates').DateRange} [selection.customRange]
  * @param {{ treatmentStart: string, endDate: string }} bounds
  */
 export function getExportRange({ preset, customRange }, bounds) {

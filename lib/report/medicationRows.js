@@ -1,5 +1,5 @@
 import { TIME_OF_DAY_LABELS } from '@/constants/nightLabels';
-import { listAdherenceByDoseText } from '@/lib/adherence';
+import { listAdherenceByDoseText } from '@/lib/medications/adherence';
 import { formatCount } from '@/lib/text';
 
 function formatDose({ doseText, medication }) {

@@ -1,5 +1,5 @@
-import { buildMonthGrid, listMonths } from '@/lib/months';
-import { getWeekRange, listPlainDates } from '@/lib/plainDates';
+import { buildMonthGrid, listMonths } from '@/lib/dates/months';
+import { getWeekRange, listPlainDates } from '@/lib/dates/plainDates';
 
 const STATE_SYMBOLS = { dry: 'D', wet: 'W', unrecorded: '–' };
 

@@ -1,6 +1,6 @@
-import { getTrailingRange } from '@/lib/nightRanges';
-import { PERIOD_NIGHT_COUNT } from '@/lib/progress';
-import { formatWeeklyRate } from '@/lib/rates';
+import { getTrailingRange } from '@/lib/dates/nightRanges';
+import { PERIOD_NIGHT_COUNT } from '@/lib/figures/progress';
+import { formatWeeklyRate } from '@/lib/figures/rates';
 import { computeReductionPercent, computeStats } from '@/lib/stats';
 import { formatCount, pluralize } from '@/lib/text';
 

@@ -1,6 +1,6 @@
-import { compareProgress, summarizePeriod } from '@/lib/progress';
+import { compareProgress, summarizePeriod } from '@/lib/figures/progress';
+import { listWeeklyBars } from '@/lib/figures/weeklyBars';
 import { formatCount, joinCaption } from '@/lib/text';
-import { listWeeklyBars } from '@/lib/weeklyBars';
 import { listMedicationRows } from './medicationRows';
 import { buildReportCalendar } from './reportCalendar';
 import { describeReduction, listHeadlineFigures } from './reportFigures';
@@ -22,7 +22,7 @@ function describePatient({ profile, range }, { formatDate }) {
  * Everything that the preview and the PDF show.
  *
  * @param {import('./sharedDiary').ExportDiary} diary Holds at least one record.
- * @param {{ locale: import('@/lib/dateFormats').Locale, dateFormats: object }} localization
+ * @param {{ locale: import('@/lib/dates/dateFormats').Locale, dateFormats: object }} localization
  */
 export function buildReport(diary, { locale: { firstWeekday }, dateFormats }) {
   const { profile, range, nightRecords } = diary;

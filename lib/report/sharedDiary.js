@@ -3,7 +3,7 @@ import { createNicknameRedactor } from './nicknameRedaction';
 /**
  * @typedef {object} ExportDiary
  * @property {object} profile
- * @property {import('@/lib/plainDates').DateRange} range
+ * @property {import('@/lib/dates/plainDates').DateRange} range
  * @property {object[]} nightRecords The range's records, oldest first, each with its `doses`.
  * @property {object[]} medications
  */

@@ -1,6 +1,6 @@
-import { DAYS_PER_WEEK } from '@/lib/plainDates';
-import { PERIOD_NIGHT_COUNT } from '@/lib/progress';
-import { formatWeeklyRate } from '@/lib/rates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
+import { PERIOD_NIGHT_COUNT } from '@/lib/figures/progress';
+import { formatWeeklyRate } from '@/lib/figures/rates';
 
 function formatAnswers(counts, answeredCount) {
   return answeredCount === 0 ? null : `${counts} of ${answeredCount} answered`;

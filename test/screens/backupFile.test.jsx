@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listBackupRecords } from '@/db/backupRecords';
+import { listBackupRecords } from '@/db/backupFileRecords';
 import { createBackupText, readBackupText, SMALL_DIARY } from '@/test/backupFiles';
 import { buildDose, buildMedicationFields, buildNightRecords } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';

@@ -1,4 +1,4 @@
-import { createDateFormats } from '@/lib/dateFormats';
+import { createDateFormats } from '@/lib/dates/dateFormats';
 import { buildDose, EN_GB, EN_US } from '@/test/builders';
 import { DESMOPRESSIN } from '@/test/diaries';
 import { buildExportDiary } from '@/test/exportDiaries';

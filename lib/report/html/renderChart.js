@@ -1,5 +1,5 @@
-import { getBarLayout, hasAxisLabel, listBarLayers } from '@/lib/chartGeometry';
-import { DAYS_PER_WEEK } from '@/lib/plainDates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
+import { getBarLayout, hasAxisLabel, listBarLayers } from '@/lib/figures/chartGeometry';
 import { html } from './template';
 
 const WIDTH = 680;
@@ -38,7 +38,7 @@ function renderAxisLabel(text, barCenter) {
   return html`<text x="${x}" y="${PLOT_HEIGHT + LABEL_HEIGHT - 3}">${text}</text>`;
 }
 
-/** @param {import('@/lib/weeklyBars').WeeklyBar[]} weeklyBars */
+/** @param {import('@/lib/figures/weeklyBars').WeeklyBar[]} weeklyBars */
 export function renderChart(weeklyBars, { formatDate }) {
   const barCount = weeklyBars.length;
   const { slotWidth, barWidth, barOffset } = getBarLayout({ barCount, width: WIDTH - AXIS_WIDTH });

@@ -1,8 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { createBackupText, SMALL_DIARY } from '@/test/backupFiles';
 import { buildNightRecord } from '@/test/builders';
-import { parseBackupText, readBackupFile } from '../backupFile/parsing';
-import { buildBackupFile } from '../backupFile/serialization';
+import { parseBackupText, readBackupFile } from '../parsing';
+import { buildBackupFile } from '../serialization';
 
 const UNKNOWN_ID = '0b6f1c1e-2f0a-4d5b-8c7d-9e8f7a6b5c4d';
 let text;

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
+import { shiftPlainDate } from '@/lib/dates/plainDates';
 import { buildDose, buildMedicationFields, buildNightRecord } from '@/test/builders';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import { listAdherence, listAdherenceByDoseText } from '../adherence';
 import { isMedicationActive } from '../doses';
-import { shiftPlainDate } from '../plainDates';
 
 const RANGE = { from: '2027-01-01', to: '2027-01-10' };
 const MEDICATION = buildMedicationFields({ id: 'first' });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Button } from './Button';
+import { Row } from './Row';
+import { RowGroup } from './RowGroup';
 import { StepHeading } from './StepHeading';
 
 function RadioMark({ isSelected }) {

@@ -1,7 +1,7 @@
-import { getTrailingRange } from './nightRanges';
-import { countNights, shiftPlainDate } from './plainDates';
+import { getTrailingRange } from '@/lib/dates/nightRanges';
+import { countNights, shiftPlainDate } from '@/lib/dates/plainDates';
+import { computeStats } from '@/lib/stats';
 import { countProgressSigns } from './progressSigns';
-import { computeStats } from './stats';
 
 export const PERIOD_NIGHT_COUNT = 14;
 const MIN_PERIOD_RECORD_COUNT = 7;

@@ -1,8 +1,8 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
+import { ChoiceQuestion } from '@/components/ui/ChoiceQuestion';
 import { useDateFormats } from '@/context/LocaleContext';
-import { ChoiceQuestion } from './ChoiceQuestion';
 
 /**
  * Asks whether `profile` is one of `candidateProfiles`.

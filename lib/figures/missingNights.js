@@ -1,5 +1,5 @@
-import { isNightInProgress } from './nightDates';
-import { listPlainDates } from './plainDates';
+import { listPlainDates } from '@/lib/dates/plainDates';
+import { isNightInProgress } from '@/lib/nightDates';
 
 /** The nights of `range` that are over and have no record, oldest first. */
 export function listMissingDates(nightRecords, range, now) {

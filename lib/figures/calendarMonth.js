@@ -1,9 +1,9 @@
+import { getMonthRange } from '@/lib/dates/months';
+import { intersectRanges } from '@/lib/dates/nightRanges';
+import { listPlainDates } from '@/lib/dates/plainDates';
+import { getNightState, getRangeEndDate, getTonightDate } from '@/lib/nightDates';
+import { computeStats } from '@/lib/stats';
 import { listMissingDates } from './missingNights';
-import { getMonthRange } from './months';
-import { getNightState, getRangeEndDate, getTonightDate } from './nightDates';
-import { intersectRanges } from './nightRanges';
-import { listPlainDates } from './plainDates';
-import { computeStats } from './stats';
 
 /**
  * What Calendar shows of one month. `stats` covers only its nights from the treatment start to the

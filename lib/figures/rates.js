@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from './plainDates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
 
 /** A whole percentage, rounded half up, or `null` when `totalCount` is 0. */
 export function computePercent(count, totalCount) {

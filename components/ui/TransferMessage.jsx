@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { StateMessage } from './StateMessage';
 
 /** Work in progress whose total is unknown. */
 export function TransferMessage({ title, message }) {

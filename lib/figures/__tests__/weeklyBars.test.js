@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
+import { listPlainDates } from '@/lib/dates/plainDates';
 import { historyAndRangeArbitrary } from '@/test/arbitraries';
 import { buildNightRecords } from '@/test/builders';
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
-import { listPlainDates } from '../plainDates';
 import { listWeeklyBars } from '../weeklyBars';
 
 it('cuts the first and the last week at the range', () => {

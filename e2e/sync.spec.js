@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { completeSetup, openApp, openMoreScreen, pressButton } from './support/app';
-import { EMAIL, listServerNights, requestCode, signIn, test, verifyEmail } from './support/backup';
+import { EMAIL, listServerNights, requestCode, signIn, test, verifyEmail } from './support/sync';
 
 const getDryHeading = (page) => page.getByRole('heading', { name: 'Last night was dry' });
 
@@ -16,7 +16,7 @@ async function setUpBackedUpDiary(page, server) {
   await signIn(page, server);
 }
 
-async function restoreFromWelcome(page, server) {
+async function restoreFromSetup(page, server) {
   await openApp(page);
   await pressButton(page, 'Back up or restore a diary');
   await pressButton(page, /^Sign in with email/);
@@ -38,7 +38,7 @@ test('acceptance check 10: a night saved offline syncs on reconnect', async ({
 
   await page.context().setOffline(false);
   await expect(page.getByText('Everything is backed up')).toBeVisible();
-  await restoreFromWelcome(otherPage, server);
+  await restoreFromSetup(otherPage, server);
   await expect(getDryHeading(otherPage)).toBeVisible();
 });
 
@@ -77,7 +77,7 @@ test('after a 401 and a new sign-in, both phones hold the night once', async ({
   await expect(page.getByText(/^Backup has stopped/)).toBeVisible();
   await pressButton(page, 'Sign in again');
   await signIn(page, server);
-  await restoreFromWelcome(otherPage, server);
+  await restoreFromSetup(otherPage, server);
 
   expect(await listServerNights(server)).toMatchObject([{ nightDate: '2027-01-10' }]);
   for (const phonePage of [page, otherPage]) {

@@ -1,4 +1,4 @@
-import { getEarlierDate, getLaterDate } from './plainDates';
+import { getEarlierDate, getLaterDate } from '@/lib/dates/plainDates';
 
 /** @returns {'upcoming' | 'active' | 'stopped'} */
 export function getMedicationStatus({ startDate, endDate }, tonightDate) {

@@ -1,7 +1,7 @@
-import { listAdherence } from './adherence';
-import { getTrailingRange, intersectRanges } from './nightRanges';
+import { getTrailingRange, intersectRanges } from '@/lib/dates/nightRanges';
+import { listAdherence } from '@/lib/medications/adherence';
+import { countOutcomes } from '@/lib/stats';
 import { compareProgress, summarizePeriod } from './progress';
-import { countOutcomes } from './stats';
 import { listWeeklyBars } from './weeklyBars';
 
 export const MIN_STATS_RECORD_COUNT = 3;

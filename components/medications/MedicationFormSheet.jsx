@@ -11,7 +11,7 @@ const DATE_FIELD_NAMES = ['startDate', 'endDate', 'fromDate'];
  *
  * @param {{ form: import('react-hook-form').UseFormReturn, fixedValues: object }} props
  */
-export function FormSheet({ title, form, mutation, fixedValues, children }) {
+export function MedicationFormSheet({ title, form, mutation, fixedValues, children }) {
   const { control, getFieldState, handleSubmit } = form;
   const { isDirty, submitCount } = useFormState({ control });
   const scrollRef = useRef(null);

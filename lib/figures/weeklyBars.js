@@ -1,9 +1,15 @@
-import { intersectRanges } from './nightRanges';
-import { countNights, DAYS_PER_WEEK, fromDayNumber, getWeekRange, toDayNumber } from './plainDates';
-import { countOutcomes } from './stats';
+import { intersectRanges } from '@/lib/dates/nightRanges';
+import {
+  countNights,
+  DAYS_PER_WEEK,
+  fromDayNumber,
+  getWeekRange,
+  toDayNumber,
+} from '@/lib/dates/plainDates';
+import { countOutcomes } from '@/lib/stats';
 
 /**
- * @typedef {import('./plainDates').DateRange & ReturnType<typeof countOutcomes>} WeeklyBar
+ * @typedef {import('@/lib/dates/plainDates').DateRange & ReturnType<typeof countOutcomes>} WeeklyBar
  */
 
 /**

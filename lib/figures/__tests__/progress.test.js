@@ -1,5 +1,5 @@
+import { shiftPlainDate } from '@/lib/dates/plainDates';
 import { buildNightRecords } from '@/test/builders';
-import { shiftPlainDate } from '../plainDates';
 import { compareProgress } from '../progress';
 
 function comparePattern(pattern) {

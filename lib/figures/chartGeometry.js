@@ -1,5 +1,5 @@
 /** Chart geometry in SVG coordinates (y grows downward), shared by the screens and the report. */
-import { DAYS_PER_WEEK } from './plainDates';
+import { DAYS_PER_WEEK } from '@/lib/dates/plainDates';
 
 const BAR_WIDTH_RATIO = 0.76;
 const MAX_BAR_WIDTH = 56;

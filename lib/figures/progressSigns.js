@@ -1,4 +1,4 @@
-import { sliceNightRecords } from './nightRanges';
+import { sliceNightRecords } from '@/lib/dates/nightRanges';
 
 /**
  * @typedef {{ yesCount: number, answeredCount: number }} AnswerCounts

@@ -4,7 +4,7 @@ import { erasePhone } from '@/sync/dataDeletion';
 import { createBackupText, readBackupText, restoreBackupText } from '@/test/backupFiles';
 import { startFakeServer } from '@/test/fakeServer';
 import { createTestDevice } from '@/test/testDevice';
-import { listBackupRecords } from '../backupRecords';
+import { listBackupRecords } from '../backupFileRecords';
 import { clearCheckIn } from '../checkIns';
 import { deleteRecords } from '../localEdits';
 import { RECORD_TABLES } from '../recordTables';

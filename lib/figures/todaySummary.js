@@ -1,9 +1,9 @@
-import { getNextBadge, listBadges } from './achievements';
-import { getNightState, getRangeEndDate, getTonightDate } from './nightDates';
-import { sliceNightRecords } from './nightRanges';
-import { getWeekRange, listPlainDates } from './plainDates';
-import { countOutcomes } from './stats';
-import { getCurrentCheckInStreak, getCurrentDryStreak, getStaleStreakEndDate } from './streaks';
+import { getNextBadge, listBadges } from '@/lib/achievements';
+import { sliceNightRecords } from '@/lib/dates/nightRanges';
+import { getWeekRange, listPlainDates } from '@/lib/dates/plainDates';
+import { getNightState, getRangeEndDate, getTonightDate } from '@/lib/nightDates';
+import { countOutcomes } from '@/lib/stats';
+import { getCurrentCheckInStreak, getCurrentDryStreak, getStaleStreakEndDate } from '@/lib/streaks';
 
 function summarizeWeek({ nightOutcomes, treatmentStart, firstWeekday, now }) {
   const range = getWeekRange(getRangeEndDate(nightOutcomes, now), firstWeekday);

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { addInspectors } from '../../test/realServer';
+import { addInspectors } from '@/test/realServer';
 import { pressButton } from './app';
 
 export const EMAIL = 'sam@example.com';
@@ -18,7 +18,7 @@ function redirectApiRequests(context, server) {
 export const test = baseTest.extend({
   async server({ baseURL }, provide) {
     // A static import would be compiled to CommonJS, which the server's ES modules cannot be.
-    const { startProductionServer } = await import('../../server/test/helpers/productionServer.js');
+    const { startProductionServer } = await import('@/server/test/helpers/productionServer.js');
     const server = addInspectors(await startProductionServer({ CORS_ORIGIN: baseURL }));
     await provide(server);
     await server.stop();

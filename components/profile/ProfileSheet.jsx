@@ -1,7 +1,7 @@
 import { SaveFooter } from '@/components/form/SaveFooter';
-import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Sheet } from '@/components/ui/Sheet';
 import { BaselineField } from './BaselineField';
+import { ProfileFields } from './ProfileFields';
 
 /**
  * The profile form in a sheet. Takes the props of Sheet.

@@ -4,7 +4,7 @@
  * @typedef {Record<string, string | null>} TargetProfileIds From the id of a profile in the file
  *   to that of the same person on this phone, or to `null` for someone else.
  */
-import { reassignRecords } from '@/lib/reassignRecords';
+import { reassignRecords } from '@/lib/records/reassignRecords';
 import { saveRecords } from './localEdits';
 import { mergeDuplicateMedications } from './medicationMerges';
 import { extendTreatmentStart, listProfiles } from './profiles';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { IconChip } from '@/components/ui/IconChip';
-import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { IconChip } from './IconChip';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Steps replace each other within one sheet, so a screen reader is told of each new title. */
 export function StepHeading({ icon, tone, title, message }) {

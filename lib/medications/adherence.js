@@ -1,8 +1,8 @@
 /** Every function takes `nightRecords` sorted by `nightDate`, each with its `doses`. */
-import { intersectRanges, sliceNightRecords } from './nightRanges';
-import { countNights } from './plainDates';
-import { computePercent } from './rates';
-import { formatCount } from './text';
+import { intersectRanges, sliceNightRecords } from '@/lib/dates/nightRanges';
+import { countNights } from '@/lib/dates/plainDates';
+import { computePercent } from '@/lib/figures/rates';
+import { formatCount } from '@/lib/text';
 
 /**
  * @typedef {object} Adherence
