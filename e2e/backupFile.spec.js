@@ -15,6 +15,7 @@ test('restores two diaries, one of ten years, on a new phone', async ({ page, br
   await pressButton(newPage, 'Back up or restore a diary');
   await chooseBackupFile(newPage, savedPath);
   await pressButton(newPage, 'Restore');
+  await pressButton(newPage, 'Done');
   await expect(newPage.getByRole('heading', { name: /^Good morning/ })).toBeVisible({
     timeout: 30_000,
   });
