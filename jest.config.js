@@ -37,6 +37,8 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60000,
+  // Each screen test file loads the whole app, so a worker's heap grows until it is restarted.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createLogicProject('America/Los_Angeles'),
     createLogicProject('Pacific/Auckland'),

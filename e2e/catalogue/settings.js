@@ -42,7 +42,7 @@ export const SETTINGS_STATES = [
     name: 'diaries-long-names',
     url: '/add-diary?sample=child',
     async runSteps(page) {
-      await page.getByLabel('What should we call you?').fill(LONG_NICKNAME);
+      await page.getByLabel('Whose diary is this?').fill(LONG_NICKNAME);
       await pressButton(page, 'Add diary');
       await openMoreScreen(page, 'Diaries');
     },
