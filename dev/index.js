@@ -1,4 +1,5 @@
 import '../global.css';
+import './preview.css';
 import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { browserAdapters } from './adapters';
