@@ -92,6 +92,16 @@ export const MEDICATION_STATES = [
     expectedText: 'Final night',
   },
   {
+    name: 'medication-restart',
+    url: '/more/medications?sample=child',
+    async runSteps(page) {
+      for (const name of [/^Options for/, /^Stop,/, 'Save', /^Options for/, /^Start again,/]) {
+        await pressButton(page, name);
+      }
+    },
+    expectedText: 'Dose (optional)',
+  },
+  {
     name: 'medication-not-found',
     url: '/medication?sample=child&id=unknown',
     expectedText: 'That medication is not in this diary',

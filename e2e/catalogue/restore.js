@@ -25,7 +25,7 @@ async function replaceDiary(page) {
 }
 
 export const RESTORE_STATES = [
-  { name: 'restore-from-welcome', url: '/restore', expectedText: 'Bring your diary with you' },
+  { name: 'restore-from-setup', url: '/restore', expectedText: 'Bring your diary with you' },
   {
     name: 'restore',
     url: '/restore?sample=child',

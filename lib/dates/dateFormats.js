@@ -28,7 +28,7 @@ const DATE_STYLES = {
  */
 export function createDateFormats({ languageTag, uses24HourClock }) {
   const timeOptions = {
-    hour: 'numeric',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   };

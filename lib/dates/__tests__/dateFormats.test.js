@@ -10,7 +10,7 @@ it.each([
 });
 
 it('formats a time with a 24-hour clock', () => {
-  expect(createDateFormats(EN_GB).formatTime('18:30')).toBe('18:30');
+  expect(createDateFormats(EN_GB).formatTime('08:00')).toBe('08:00');
 });
 
 it('formats a time with a 12-hour clock', () => {

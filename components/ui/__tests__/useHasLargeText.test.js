@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
+import { useHasLargeText } from '../useHasLargeText';
 
 it.each([
   [320, 1, false],
